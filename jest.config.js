@@ -1,0 +1,40 @@
+const alias = { '^@/(.*)$': '<rootDir>/$1' };
+const testsIn = (...folders) => folders.map((name) => `<rootDir>/${name}/**/*.test.{js,jsx}`);
+
+// These ship as ES modules or JSX.
+const untranspiled = [
+	'(jest-)?react-native[^/]*',
+	'@react-native[^/]*',
+	'@?expo[^/]*',
+	'@rn-primitives',
+	'gifted-charts-core',
+	'standard-navigation',
+];
+
+const phone = (platform) => ({
+	displayName: platform,
+	preset: `jest-expo/${platform}`,
+	testMatch: testsIn('__tests__', 'backup', 'components', 'db', 'device', 'hooks'),
+	setupFilesAfterEnv: ['<rootDir>/testing/setupPhone.js'],
+	transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join('|')})/)`],
+	moduleNameMapper: {
+		'\\.css$': '<rootDir>/testing/emptyStyles.js',
+		'^lucide-react-native/icons/(.*)$':
+			'<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+		...alias,
+	},
+});
+
+export default {
+	watchman: false,
+	testTimeout: 60000,
+	projects: [
+		{
+			displayName: 'node',
+			testMatch: testsIn('api', 'lib', 'schemas', 'server'),
+			moduleNameMapper: alias,
+		},
+		phone('ios'),
+		phone('android'),
+	],
+};

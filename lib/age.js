@@ -1,0 +1,12 @@
+import { ADULT_AGE } from '../constants/profiles.js';
+import { monthsBetween } from './dates.js';
+import { countOf } from './text.js';
+
+/** Years, or months under two years. */
+export function formatAge(birthDate, day) {
+	const months = monthsBetween(birthDate, day);
+	if (months < 1) return 'under 1 month';
+	return months < 24 ? countOf(months, 'month') : countOf(Math.floor(months / 12), 'year');
+}
+
+export const isChildOn = (birthDate, day) => monthsBetween(birthDate, day) < ADULT_AGE * 12;

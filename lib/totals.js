@@ -1,0 +1,27 @@
+// A total is `{ count, units, estimatedUnits }`, in whole ten-thousandths of a mSv. It adds up
+// exactly and is rounded once, for display.
+import { formatDose, fromDoseUnits } from './dose.js';
+
+export const emptyTotal = () => ({ count: 0, units: 0, estimatedUnits: 0 });
+
+export function addToTotal(total, { units, estimated }) {
+	total.count += 1;
+	total.units += units;
+	if (estimated) total.estimatedUnits += units;
+	return total;
+}
+
+export const formatUnits = (units) => formatDose(fromDoseUnits(units));
+
+export const isApproximate = (total) => total.estimatedUnits > 0;
+
+/** "about 7.00 mSv" when any of it is estimated, otherwise "7.00 mSv". */
+export const formatTotal = (total) =>
+	`${isApproximate(total) ? 'about ' : ''}${formatUnits(total.units)}`;
+
+/** How much of a total is estimated, or null when there is no dose to speak of. */
+export function estimatedPart({ units, estimatedUnits }) {
+	if (units === 0) return null;
+	if (estimatedUnits === 0) return 'none estimated';
+	return estimatedUnits === units ? 'all estimated' : `${formatUnits(estimatedUnits)} estimated`;
+}

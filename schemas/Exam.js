@@ -1,0 +1,52 @@
+import { z } from 'zod/v3';
+
+import {
+	DOSE_MODE_LABELS,
+	DOSE_SOURCE_LABELS,
+	EXAM_TYPES,
+	NON_IONISING_TYPES,
+	ZONES,
+} from '../constants/exams.js';
+import { DOSE_LIMITS } from '../constants/limits.js';
+import { dayField, idField, limitedText, stampFields } from './fields.js';
+
+/** The highest DLP times the highest factor. */
+const HIGHEST_MSV = 300;
+
+function checkDoseFields({ type, doseMode, doseInput, doseMSv, doseSource }, context) {
+	const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
+	const ionising = !NON_IONISING_TYPES.includes(type);
+	const hasInput = doseMode !== 'NONE';
+	const ionisingSource = hasInput ? 'CALCULATED' : 'ESTIMATED';
+
+	if ((doseMode === 'DLP' && type !== 'CT') || (hasInput && !ionising)) {
+		refuse('doseMode', 'Not a dose mode of this exam type');
+	}
+	if (hasInput !== (doseInput !== null)) refuse('doseInput', 'Does not match the dose mode');
+	if (hasInput && Number(doseInput) > DOSE_LIMITS[doseMode]) refuse('doseInput', 'Out of range');
+	if (Number(doseMSv) > (ionising ? HIGHEST_MSV : 0)) refuse('doseMSv', 'Out of range');
+	if (doseSource !== (ionising ? ionisingSource : 'NONE_IONISING')) {
+		refuse('doseSource', 'Does not match the type and dose mode');
+	}
+}
+
+/** A stored exam that is not deleted. */
+export const examSchema = z
+	.object({
+		...stampFields,
+		profileId: idField,
+		date: dayField,
+		type: z.enum(EXAM_TYPES),
+		zone: z.enum(ZONES),
+		facility: limitedText('facility').nullable(),
+		reason: limitedText('reason').nullable(),
+		doseMode: z.enum(Object.keys(DOSE_MODE_LABELS)),
+		doseInput: z
+			.string()
+			.regex(/^\d{1,5}(\.\d{1,12})?$/, 'Not a decimal')
+			.nullable(),
+		doseMSv: z.string().regex(/^\d{1,3}\.\d{4}$/, 'Not a decimal with 4 places'),
+		doseSource: z.enum(Object.keys(DOSE_SOURCE_LABELS)),
+		notes: limitedText('notes').nullable(),
+	})
+	.superRefine(checkDoseFields);
