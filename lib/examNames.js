@@ -1,0 +1,72 @@
+import examNames from '../assets/exam-names.json';
+import { foldText } from './text.js';
+
+/** Other words for each type. They serve every name of that type, so aliases need not repeat them. */
+const TYPE_WORDS = {
+	XR: 'xray xrays xr rx radio radiograph radiography radiographie radiografia rontgen roentgen plain film',
+	CT: 'ct cat scanner tdm tac tc computed tomography tomodensitometrie tomografia',
+	MRI: 'mri mr irm mrt rm rmn magnetic resonance resonancia',
+	US: 'ultrasound us uss sonogram sonography sonographie echo echographie ecografia ultraschall',
+	NM: 'nuclear medicine nm scintigraphy scintigraphie scintigram szintigraphie gammagrafia isotope',
+};
+
+/** Words that reports add to a name without changing how it is filed. */
+const IGNORED_WORDS = `a an and of the with without for to my left right both bilateral contrast
+	scan exam examination test study imaging view views ap pa lateral
+	de du des d l la le et avec sans injection gauche droit droite`.split(/\s+/);
+
+const wordsOf = (text) =>
+	foldText(text)
+		.replace(/\bx[^a-z0-9]*(ray|ra$|r$)/g, 'x$1')
+		.split(/[^\p{L}\p{N}]+/u)
+		.filter(Boolean);
+
+const INDEX = examNames.map((exam) => ({
+	exam,
+	nameWords: wordsOf(exam.name),
+	aliasWords: exam.aliases.flatMap(wordsOf),
+	typeWords: wordsOf(TYPE_WORDS[exam.type]),
+}));
+
+/** 2 for a whole word or its plural, 1 for the start of a word, otherwise 0. */
+function closeness(typed, words) {
+	if (words.some((word) => word === typed || (word.length > 2 && `${word}s` === typed))) return 2;
+	return words.some((word) => word.startsWith(typed)) ? 1 : 0;
+}
+
+// A whole word outranks the start of one wherever it is found, and the name breaks the tie.
+function wordScore(typed, { nameWords, aliasWords, typeWords }) {
+	const inName = Math.max(closeness(typed, nameWords), closeness(typed, typeWords));
+	const inAliases = closeness(typed, aliasWords);
+	return Math.max(inName && inName * 2 + 1, inAliases * 2);
+}
+
+function matches(required, optional) {
+	return INDEX.flatMap((entry, position) => {
+		const scores = required.map((word) => wordScore(word, entry));
+		if (scores.includes(0)) return [];
+		const bonuses = optional.map((word) => (entry.nameWords.includes(word) ? 1 : 0));
+		const score = [...scores, ...bonuses].reduce((sum, points) => sum + points);
+		return { exam: entry.exam, score, position };
+	});
+}
+
+/** The bundled names that match every word typed, best first. Ties keep the order of the list. */
+export function findExamNames(query) {
+	const words = wordsOf(query);
+	if (words.length === 0) return [];
+	// The last word may be unfinished: "bone d" is on its way to "bone density", and "knee lef" to "left".
+	const last = words[words.length - 1];
+	const earlier = words.slice(0, -1).filter((word) => !IGNORED_WORDS.includes(word));
+	const ignored = words.filter((word) => IGNORED_WORDS.includes(word));
+
+	let found = matches([...earlier, last], ignored);
+	if (earlier.length > 0 && IGNORED_WORDS.some((word) => word.startsWith(last))) {
+		if (found.length === 0 || (ignored.includes(last) && last.length > 2)) {
+			found = matches(earlier, ignored);
+		}
+	}
+	return found
+		.sort((one, other) => other.score - one.score || one.position - other.position)
+		.map(({ exam }) => exam);
+}
