@@ -1,0 +1,43 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+
+import createKnex from 'knex';
+
+import { migrate } from './migrate.js';
+
+export const SQLITE_FILE = 'server.sqlite';
+
+const PRAGMAS = [
+	'journal_mode = WAL',
+	'synchronous = FULL',
+	'secure_delete = ON',
+	'foreign_keys = ON',
+];
+
+/** SQLite gives its side files the permissions of this one. */
+function createPrivateFile(dataDir) {
+	const filename = join(dataDir, SQLITE_FILE);
+	mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+	closeSync(openSync(filename, 'a', 0o600));
+	return filename;
+}
+
+function configure(connection, done) {
+	for (const pragma of PRAGMAS) connection.pragma(pragma);
+	done();
+}
+
+export function sqliteDatabase(dataDir) {
+	const filename = dataDir ? createPrivateFile(dataDir) : ':memory:';
+	const knex = createKnex({
+		client: 'better-sqlite3',
+		connection: { filename },
+		// With one connection, transactions take turns.
+		pool: { min: 1, max: 1, afterCreate: configure },
+		useNullAsDefault: true,
+		compileSqlOnError: false,
+	});
+	// secure_delete blanks the pages, but the write-ahead log still holds their earlier copies.
+	const scrub = () => knex.raw('pragma wal_checkpoint(TRUNCATE)');
+	return { knex, location: filename, scrub, prepare: () => migrate(knex).then(scrub) };
+}

@@ -1,0 +1,25 @@
+/** In development the web app has its own port. Deployed, it shares the API's origin. */
+const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+
+const COMMON_HEADERS = {
+	'cache-control': 'no-store',
+	'referrer-policy': 'no-referrer',
+	'x-content-type-options': 'nosniff',
+	'x-frame-options': 'DENY',
+	vary: 'Origin',
+};
+
+const PREFLIGHT_HEADERS = {
+	'access-control-allow-methods': 'GET, POST, PUT, DELETE',
+	'access-control-allow-headers': 'Authorization, Content-Type',
+	'access-control-max-age': '7200',
+};
+
+export function addCommonHeaders(request, reply, done) {
+	const { origin = '' } = request.headers;
+	reply.headers(COMMON_HEADERS);
+	if (!LOOPBACK_ORIGIN.test(origin)) return done();
+	reply.header('access-control-allow-origin', origin);
+	if (request.method !== 'OPTIONS') return done();
+	reply.code(204).headers(PREFLIGHT_HEADERS).send();
+}

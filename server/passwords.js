@@ -1,0 +1,24 @@
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+
+/** Of OWASP's equally strong scrypt settings, one that needs only 16 MB a hash. */
+export const PASSWORD_COST = { N: 2 ** 14, r: 8, p: 5 };
+const SALT_BYTES = 16;
+const KEY_BYTES = 32;
+
+// Keyboards differ in how they compose accents.
+const deriveKey = (password, salt, cost) =>
+	promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, cost);
+
+/** The result names its own cost, so the cost can be raised without locking anyone out. */
+export async function hashPassword(password, cost) {
+	const salt = randomBytes(SALT_BYTES).toString('base64');
+	const key = await deriveKey(password, salt, cost);
+	return ['scrypt', cost.N, cost.r, cost.p, salt, key.toString('base64')].join('$');
+}
+
+export async function matchesPassword(password, hash) {
+	const [, N, r, p, salt, key] = hash.split('$');
+	const candidate = await deriveKey(password, salt, { N: Number(N), r: Number(r), p: Number(p) });
+	return timingSafeEqual(candidate, Buffer.from(key, 'base64'));
+}

@@ -1,0 +1,37 @@
+import rateLimit from '@fastify/rate-limit';
+import { z } from 'zod/v3';
+
+import { newAccountSchema, signInSchema } from '../../schemas/Credentials.js';
+import { parseOrRefuse, Refusal } from '../refusals.js';
+import { endSignIn, renewAccess, startSignIn } from '../store/signIns.js';
+import { createUser, identifyUser } from '../store/users.js';
+
+const refreshSchema = z.object({ refreshToken: z.string() });
+const refreshTokenOf = (request) => parseOrRefuse(refreshSchema, request.body).refreshToken;
+
+export async function authRoutes(app, context) {
+	await app.register(rateLimit, {
+		global: false,
+		max: context.signInsPerMinute,
+		timeWindow: '1 minute',
+		errorResponseBuilder: () => new Refusal('too_many_attempts'),
+	});
+	const limited = { onRequest: app.rateLimit() };
+
+	app.post('/auth/register', limited, async ({ body }) =>
+		startSignIn(context, await createUser(context, parseOrRefuse(newAccountSchema, body))),
+	);
+
+	app.post('/auth/login', limited, async ({ body }) =>
+		startSignIn(context, await identifyUser(context, parseOrRefuse(signInSchema, body))),
+	);
+
+	app.post('/auth/refresh', async (request) => ({
+		accessToken: await renewAccess(context, refreshTokenOf(request)),
+	}));
+
+	app.post('/auth/logout', async (request, reply) => {
+		await endSignIn(context, refreshTokenOf(request));
+		reply.code(204);
+	});
+}

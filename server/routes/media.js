@@ -1,0 +1,33 @@
+import { photoSchema } from '../../schemas/Photo.js';
+import { parseOrRefuse, Refusal } from '../refusals.js';
+import { addPhoto, readJpeg, removePhoto } from '../store/photos.js';
+
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const pathSchema = photoSchema.pick({ id: true });
+
+const isJpeg = (body) =>
+	Buffer.isBuffer(body) && JPEG_SIGNATURE.equals(body.subarray(0, JPEG_SIGNATURE.length));
+
+const photoIdOf = (params) => parseOrRefuse(pathSchema, params).id;
+
+export async function mediaRoutes(app, context) {
+	app.removeAllContentTypeParsers();
+	app.addContentTypeParser('image/jpeg', { parseAs: 'buffer' }, async (_request, body) => body);
+
+	app.post('/media', { bodyLimit: context.limits.jpegBytes }, async ({ signIn, query, body }) => {
+		const photo = parseOrRefuse(photoSchema, query);
+		if (!isJpeg(body)) throw new Refusal('not_jpeg');
+		return { remotePath: await addPhoto(context, signIn, photo, body) };
+	});
+
+	app.get('/media/:id', async ({ signIn, params }, reply) => {
+		const jpeg = await readJpeg(context, signIn, photoIdOf(params));
+		reply.type('image/jpeg');
+		return jpeg;
+	});
+
+	app.delete('/media/:id', async ({ signIn, params }, reply) => {
+		await removePhoto(context, signIn, photoIdOf(params));
+		reply.code(204);
+	});
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod/v3';
+
+import { examSchema } from '../../schemas/Exam.js';
+import { tombstoneSchema } from '../../schemas/fields.js';
+import { profileSchema } from '../../schemas/Profile.js';
+import { parseOrRefuse, Refusal } from '../refusals.js';
+import { offerVersion, readPageAsJson } from '../store/records.js';
+
+const SCHEMAS = { profiles: profileSchema, exams: examSchema };
+
+const pullSchema = z.object({
+	since: z
+		.string()
+		.regex(/^\d{1,15}$/, 'Use 0, or the "next" of the last page')
+		.default('0')
+		.transform(Number),
+});
+
+export async function syncRoutes(app, context) {
+	for (const [collection, schema] of Object.entries(SCHEMAS)) {
+		app.put(`/sync/${collection}/:id`, async ({ signIn, params, body }) => {
+			// Parsing drops unknown fields, so a tombstone keeps no health data whatever is sent.
+			const version = parseOrRefuse(body?.deletedAt ? tombstoneSchema : schema, body);
+			if (version.id !== params.id) {
+				throw new Refusal('invalid_request', 'id: Differs from the id in the path');
+			}
+			return offerVersion(context, signIn, collection, version);
+		});
+	}
+
+	app.get('/sync', async ({ signIn, query }, reply) => {
+		const page = await readPageAsJson(context, signIn, parseOrRefuse(pullSchema, query).since);
+		reply.type('application/json; charset=utf-8');
+		return page;
+	});
+}

@@ -1,0 +1,33 @@
+import { Refusal } from '../refusals.js';
+import { changeSlot } from './slot.js';
+
+const slotOf = (id) => ({ collection: 'photos', id });
+const keyOf = ({ userId }, id) => ({ user_id: userId, id });
+
+/** Returns the photo's `remotePath`. A photo never changes, so a repeat stores nothing. */
+export const addPhoto = (context, signIn, photo, bytes) =>
+	changeSlot(context, signIn, slotOf(photo.id), async ({ held, store, transaction }) => {
+		if (held?.deletedAt) throw new Refusal('photo_deleted');
+		if (held) return held.remotePath;
+		const remotePath = `/media/${photo.id}`;
+		await store({ ...photo, remotePath }, bytes.length);
+		await transaction('jpegs').insert({ ...keyOf(signIn, photo.id), size: bytes.length, bytes });
+		return remotePath;
+	});
+
+/** Leaves a tombstone even for an unknown id, so that a late upload cannot revive the photo. */
+export async function removePhoto(context, signIn, id) {
+	await changeSlot(context, signIn, slotOf(id), async ({ held, store, transaction }) => {
+		if (held?.deletedAt) return;
+		const jpeg = await transaction('jpegs').where(keyOf(signIn, id)).first('size');
+		await transaction('jpegs').where(keyOf(signIn, id)).delete();
+		await store({ id, deletedAt: new Date(context.now()).toISOString() }, jpeg ? -jpeg.size : 0);
+	});
+	await context.database.scrub();
+}
+
+export async function readJpeg({ database }, signIn, id) {
+	const jpeg = await database.knex('jpegs').where(keyOf(signIn, id)).first('bytes');
+	if (!jpeg) throw new Refusal('not_found', 'There is no such photo.');
+	return jpeg.bytes;
+}
