@@ -4,10 +4,12 @@ import { join } from 'node:path';
 import createKnex from 'knex';
 
 import { migrate } from './migrate.js';
+import { SQLITE_PAGE_BYTES } from './migrations/001-initial.js';
 
 export const SQLITE_FILE = 'server.sqlite';
 
 const PRAGMAS = [
+	`page_size = ${SQLITE_PAGE_BYTES}`,
 	'journal_mode = WAL',
 	'synchronous = FULL',
 	'secure_delete = ON',

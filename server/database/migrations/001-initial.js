@@ -1,4 +1,18 @@
+/** Small, because each record is padded by one page. Fixed when the file is created. */
+export const SQLITE_PAGE_BYTES = 1024;
+
 const ownedByUser = (table) => table.uuid('user_id').notNullable().references('users.id');
+
+/**
+ * When SQLite moves rows between pages it leaves copies behind, which even secure_delete misses.
+ * Whatever follows a page's worth of padding in a row lies on overflow pages instead, and those
+ * never move and are blanked when freed.
+ */
+function padBeforeHealthData(knex, table) {
+	if (knex.client.dialect === 'sqlite3') {
+		table.binary('padding').defaultTo(knex.raw(`(zeroblob(${SQLITE_PAGE_BYTES}))`));
+	}
+}
 
 export async function up(knex) {
 	await knex.schema
@@ -32,6 +46,7 @@ export async function up(knex) {
 			table.text('collection').notNullable();
 			table.uuid('id').notNullable();
 			table.bigInteger('stored_at').notNullable();
+			padBeforeHealthData(knex, table);
 			table.text('json').notNullable();
 			table.primary(['user_id', 'collection', 'id']);
 			table.unique(['user_id', 'stored_at']);
@@ -40,6 +55,7 @@ export async function up(knex) {
 			ownedByUser(table);
 			table.uuid('id').notNullable();
 			table.integer('size').notNullable();
+			padBeforeHealthData(knex, table);
 			table.binary('bytes').notNullable();
 			table.primary(['user_id', 'id']);
 		})
