@@ -86,7 +86,7 @@ function refuseOutOfRange(days, { earliest, today, earliestName }) {
 function chooseDay(readings, range) {
 	const days = [...new Set(readings)].filter(isRealDay).sort();
 	if (days.length === 0) {
-		return refusal('no such day', 'That day is not in the calendar. Check the day and month.');
+		return refusal('no such day', `There is no such day. Check it, or write it as in ${EXAMPLE}.`);
 	}
 	const choices = days.filter((day) => day >= range.earliest && day <= range.today);
 	if (choices.length === 0) return refuseOutOfRange(days, range);

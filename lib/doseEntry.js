@@ -98,23 +98,27 @@ function readTerms(terms, mode, figureCount) {
 /** Reads a typed or pasted dose for the mode DLP or EFFECTIVE. */
 export function readDoseEntry(text, mode) {
 	if (text.length > LONGEST_ENTRY) return refuseLongText(mode);
-	const tokens = doseTokens(text);
 	if (text.trim() === '') return refuseEmpty(mode);
 
+	const tokens = doseTokens(text);
 	const figures = doseFigures(tokens);
 	const kinds = figures.map(({ kind }) => kind);
-	const isUnfinished = ['plus', 'operator'].includes(tokens[tokens.length - 1]?.type);
-	if (!kinds.includes(mode)) {
+	const isNamed = kinds.includes(mode);
+	if (!isNamed) {
 		if (figures.some(({ isInTable }) => isInTable)) return refuseSeveral(mode);
 		const wrongQuantity = refuseQuantity(kinds, mode);
 		if (wrongQuantity) return wrongQuantity;
-		if (!kinds.includes(null)) return refuseNonNumber(mode);
+		if (figures.length === 0) return refuseNonNumber(mode);
 	}
 	const terms = selectFigures(figures, mode);
 	if (!terms) return refuseSeveral(mode);
-	// With no label or unit to go by, any other word could change what the number means.
-	const isStray = !kinds.includes(mode) && tokens.some(({ type }) => type === 'word');
-	if (isUnfinished || isStray) return refuseNonNumber(mode);
+	if (tokens[tokens.length - 1].type === 'plus') return refuseNonNumber(mode);
+	if (isNamed) return readTerms(terms, mode, figures.length);
+
+	// With no label or unit to go by, any other word or number could change what this one means.
+	const tokenCount = (...types) => tokens.filter(({ type }) => types.includes(type)).length;
+	if (tokenCount('word') > 0) return refuseNonNumber(mode);
+	if (tokenCount('number', 'date') > figures.length) return refuseSeveral(mode);
 	return readTerms(terms, mode, figures.length);
 }
 

@@ -57,5 +57,9 @@ export function refuseQuantity(kinds, mode) {
 		GRAY: mode === 'DLP' ? 'CTDIvol' : 'plain mGy',
 	};
 	const cause = causes[Object.keys(causes).find((kind) => kinds.includes(kind))];
-	return cause ? refusal(cause, UNCONVERTIBLE[cause]) : null;
+	if (cause) return refusal(cause, UNCONVERTIBLE[cause]);
+	const advice = `Look for this exam's ${WANTED[mode]}, in ${DOSE_UNITS[mode]}.`;
+	return kinds.includes('OTHER')
+		? refusal('not a number', `This is another kind of figure. ${advice}`)
+		: null;
 }

@@ -47,7 +47,7 @@ function selectTotal(candidates, named) {
 	// In "Total DLP 800 mGy.cm (head), 500 mGy.cm (body)" the label covers both numbers.
 	const following = candidates.slice(candidates.indexOf(total) + 1);
 	const sharers = following.filter(({ kind, isLabelled }) => kind && !isLabelled);
-	if (following.some(({ isAdded }) => isAdded)) return null;
+	if (following[0]?.kind === null && following[0].continuesList) return null;
 	return sharers.length === 0 || addsUpTo(sharers, total) ? [total] : null;
 }
 
@@ -55,14 +55,20 @@ function selectTotal(candidates, named) {
 function selectOnly(candidates, named) {
 	if (candidates.length === 1) return candidates;
 	const [only] = named;
-	const isClear = named.length === 1 && only.isLabelled && !only.isDoubtful && !only.isAdded;
+	const isClear = named.length === 1 && only.isLabelled && !only.isDoubtful;
 	const isLast = candidates[candidates.length - 1] === only;
-	return isClear && isLast && !candidates.some(({ isInTable }) => isInTable) ? named : null;
+	const isRowNumber = ({ written, isInTable }) => written.length === 1 && !isInTable;
+	return isClear && isLast && candidates.slice(0, -1).every(isRowNumber) ? named : null;
 }
 
 /** The figures whose sum is the dose in this mode, or null when the text leaves that open. */
 export function selectFigures(figures, mode) {
 	const candidates = figures.filter(({ kind }) => kind === mode || kind === null);
 	const named = candidates.filter(({ kind }) => kind === mode);
-	return selectSum(candidates) ?? selectTotal(candidates, named) ?? selectOnly(candidates, named);
+	const sum = selectSum(candidates);
+	if (sum) return sum;
+	const single = selectTotal(candidates, named) ?? selectOnly(candidates, named);
+	// A plus beside the figure means that it is only a part.
+	const neighbours = single ? figures.slice(figures.indexOf(single[0])).slice(0, 2) : [];
+	return figures.length > 1 && neighbours.some(({ isAdded }) => isAdded) ? null : single;
 }

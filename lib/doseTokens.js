@@ -21,29 +21,32 @@ const scaleOf = (unit) => PREFIX_SCALES.find(([prefix]) => prefix.test(unit))[1]
 
 const label = (kind, list) => [anyOf(list), { type: 'label', kind }];
 const unit = (kind, pattern) => [`(?:${pattern})${END}`, { type: 'unit', kind }];
+
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const DATES_AND_TIMES = [
+	'\\d{1,4}([./-])\\d\\d?\\1\\d{2,4}',
+	`\\d\\d?[\\s-]${MONTH}[\\s-]\\d{4}`,
+	`${MONTH}\\s\\d\\d?,\\s\\d{4}`,
+	'\\d\\d?[:h]\\d\\d(?::\\d\\d)?',
+].join('|');
+const NUMBER =
+	"(?:[1-9]\\d{0,2}(?: \\d{3})+(?!\\d)|[.,]?\\d+)(?:[.,']+\\d+)*(?:e[+-]?\\d\\d?(?!\\d))?";
+const PER = `\\s?(?:/|per\\s|a\\s)\\s?\\(?(?:${GRAY}(?:${TIMES}cm)?|mbq|hr?|hour|yr?|year|an?)`;
 
 // The first pattern that matches wins.
 const RULES = [
-	// A phantom's size says nothing of its own, and often stands between a label and its number.
+	// The digits in a phantom's size, a tracer's name or a standard's number are no figures.
 	[`(?:16|32)[\\s-]?cm${END}(?:\\s?phantom)?|\\((?:body|head)\\s?(?:16|32)\\)`, null],
-	[
-		`(?:\\d{1,4}([./-])\\d\\d?\\1\\d{2,4}|\\d\\d?[:h]\\d\\d(?::\\d\\d)?|\\d\\d?[\\s-]${MONTH}[\\s-]\\d{4}|${MONTH}\\s\\d\\d?,\\s\\d{4})(?!\\d|[.,]\\d)`,
-		{ type: 'date' },
-	],
-	[
-		"(?:[1-9]\\d{0,2}(?: \\d{3})+(?!\\d)|[.,]?\\d+)(?:[.,']+\\d+)*(?:e[+-]?\\d\\d?(?!\\d))?",
-		{ type: 'number' },
-	],
+	[anyOf('18f f_18 99m_tc tc_99m icrp_(?:60|103)'), null],
+	[`(?:${DATES_AND_TIMES})(?!\\d|[.,]\\d)`, { type: 'date' }],
+	[NUMBER, { type: 'number' }],
 	unit('AREA', `${GRAY}${TIMES}[cdm]?m(?:\\^|\\*\\*)?2`),
 	unit('DLP', `${GRAY}${TIMES}cm`),
+	// Rates and factors, units that are not read, and a µ that was lost in copying.
+	unit('OTHER', `${PREFIX}sv${PER}|${GRAY}${TIMES}mm?|m?(?:rem|rad)|(?:[npj?\\ufffd]|nano)\\s?sv`),
 	unit('GRAY', GRAY),
-	// A rate or a conversion factor, such as mSv/year.
-	unit(
-		'OTHER',
-		`${PREFIX}sv\\s?(?:/|per\\s|a\\s)\\s?\\(?(?:${GRAY}(?:${TIMES}cm)?|mbq|h|hr|hour|y|yr|year|an?)`,
-	),
 	unit('EFFECTIVE', `${PREFIX}[\\s-]?(?:sieverts?|sv)`),
+	unit('OTHER', 'μs?|micro'),
 	unit('ACTIVITY', '(?:[kmg]|mega)?(?:bq|becquerels?)|(?:[μum]|milli)(?:ci|curies?)'),
 	label('DLP', 'dlp pdl dpl dose_length_product produit_dose_longueur dosis_la(?:e)?ngen_produkt'),
 	label('CTDI', 'ctdi_(?:vol|w) ctdi(?:100)? idsv ssde'),
@@ -65,22 +68,25 @@ const RULES = [
 		anyOf('kvp? mas? [cm]m ml kg mg ms s secs? seconds? min % images? slices? views? days? years?'),
 		{ type: 'settingUnit' },
 	],
-	[
-		anyOf('series? scans? acquisitions? events? phantom pitch age id accession time date'),
-		{ type: 'setting' },
-	],
+	[anyOf('phantom pitch age id accession time date'), { type: 'setting' }],
+	[anyOf('series? scans? acquisitions? events?'), { type: 'counter' }],
 	[
 		anyOf('head brain neck chest thorax abdomen pelvis spine body scout topogram helical'),
 		{ type: 'part' },
 	],
 	[
 		anyOf(`dose dosis radiation exam examination examen study accumulated estimated value ct
-			is was of the this for about approx approximately ca est de du la l`),
+			is was of the this for on in and about approx approximately ca est de du la l`),
 		{ type: 'filler' },
 	],
-	[`[<>≤≥]|${anyOf('less_than more_than up_to under over below above')}`, { type: 'bound' }],
+	[`[<>≤≥]|${anyOf('less_than more_than up_to under over below above max')}`, { type: 'bound' }],
+	[anyOf('or_less or_more'), { type: 'trailingBound' }],
 	['\\+', { type: 'plus' }],
-	['x(?![a-z-])|[×*^±÷]', { type: 'operator' }],
+	// Signs and words that make the dose something other than the number beside them.
+	[
+		`x(?![a-z-])|[×*^±÷]|${anyOf('each per twice cumulative lifetime previous prior')}`,
+		{ type: 'modifier' },
+	],
 	['[\\s:=()[\\]~≈"\'.,;|/•-]', { type: 'mark' }],
 	['[a-zμ]+\\d*|[^]', { type: 'word' }],
 ].map(([pattern, fields]) => ({ pattern: new RegExp(pattern, 'y'), fields }));

@@ -11,7 +11,8 @@ const TYPE_WORDS = {
 };
 
 /** Words that reports add to a name without changing how it is filed. */
-const IGNORED_WORDS = `a an and of the with without for to my left right both bilateral contrast
+const IGNORED_WORDS =
+	`a an and of the with without w wo for to my left right both bilateral contrast
 	scan exam examination test study imaging view views ap pa lateral
 	de du des d l la le et avec sans injection gauche droit droite`.split(/\s+/);
 
@@ -41,32 +42,33 @@ function wordScore(typed, { nameWords, aliasWords, typeWords }) {
 	return Math.max(inName && inName * 2 + 1, inAliases * 2);
 }
 
-function matches(required, optional) {
+const isIgnored = (word) => IGNORED_WORDS.includes(word) || /^\d+$/.test(word);
+
+/** The names that match every required word. The other words only break ties. */
+function rankedMatches(required, others) {
 	return INDEX.flatMap((entry, position) => {
 		const scores = required.map((word) => wordScore(word, entry));
 		if (scores.includes(0)) return [];
-		const bonuses = optional.map((word) => (entry.nameWords.includes(word) ? 1 : 0));
-		const score = [...scores, ...bonuses].reduce((sum, points) => sum + points);
-		return { exam: entry.exam, score, position };
-	});
+		const bonus = others.filter((word) => closeness(word, entry.nameWords) > 0).length;
+		return { entry, score: scores.reduce((sum, points) => sum + points), bonus, position };
+	})
+		.sort((a, b) => b.score - a.score || b.bonus - a.bonus || a.position - b.position)
+		.map(({ entry }) => entry.exam);
 }
 
-/** The bundled names that match every word typed, best first. Ties keep the order of the list. */
+/** The bundled names that match what was typed, best first. Ties keep the order of the list. */
 export function findExamNames(query) {
 	const words = wordsOf(query);
 	if (words.length === 0) return [];
-	// The last word may be unfinished: "bone d" is on its way to "bone density", and "knee lef" to "left".
-	const last = words[words.length - 1];
-	const earlier = words.slice(0, -1).filter((word) => !IGNORED_WORDS.includes(word));
-	const ignored = words.filter((word) => IGNORED_WORDS.includes(word));
+	const required = words.filter((word) => !isIgnored(word));
+	if (required.length === 0) return rankedMatches(words, []);
 
-	let found = matches([...earlier, last], ignored);
-	if (earlier.length > 0 && IGNORED_WORDS.some((word) => word.startsWith(last))) {
-		if (found.length === 0 || (ignored.includes(last) && last.length > 2)) {
-			found = matches(earlier, ignored);
-		}
-	}
-	return found
-		.sort((one, other) => other.score - one.score || one.position - other.position)
-		.map(({ exam }) => exam);
+	// The last word may be unfinished: "bone d" on its way to "density", "knee lef" to "left".
+	const last = words[words.length - 1];
+	const hints = isIgnored(last) ? [last] : [];
+	const found = rankedMatches(required, hints);
+	const mayBecomeIgnored = !isIgnored(last) && IGNORED_WORDS.some((word) => word.startsWith(last));
+	return found.length === 0 && mayBecomeIgnored && required.length > 1
+		? rankedMatches(required.slice(0, -1), hints)
+		: found;
 }
