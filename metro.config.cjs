@@ -6,6 +6,11 @@ const config = getDefaultConfig(__dirname);
 // SQLite runs as WebAssembly on the web.
 config.resolver.assetExts.push('wasm');
 
+// A module runs when it is first used, so start-up does not pay for screens that are not open.
+config.transformer.getTransformOptions = async () => ({
+	transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = withNativeWind(config, {
 	input: './global.css',
 	inlineRem: 16,

@@ -1,6 +1,6 @@
 import nativewind from 'nativewind/preset';
 
-import { COLORS, FONTS } from './constants/theme.js';
+import { COLORS, FONTS, PAGE_WIDTH } from './constants/theme.js';
 
 // Spacing is in pixels and type in rem, so that large text grows the words and not the gaps.
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48];
@@ -18,7 +18,7 @@ export default {
 		extend: {
 			borderRadius: { panel: '8px', card: '10px' },
 			fontSize: { title: ['1.0625rem', '1.5rem'] },
-			maxWidth: { page: '680px', dialog: '400px' },
+			maxWidth: { page: `${PAGE_WIDTH}px`, dialog: '400px' },
 		},
 	},
 };

@@ -29,3 +29,6 @@ export const PROFILE_COLORS = [
 	{ value: '#FFA6D2', label: 'Pink' },
 	{ value: '#C4A3FF', label: 'Purple' },
 ];
+
+/** The widest that content gets on a tablet or a desktop browser. */
+export const PAGE_WIDTH = 680;

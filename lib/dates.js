@@ -49,6 +49,22 @@ export function formatDay(day) {
 	return `${date} ${MONTH_NAMES[month - 1].slice(0, 3)} ${year}`;
 }
 
+const WEEKDAY_NAMES = [
+	'Sunday',
+	'Monday',
+	'Tuesday',
+	'Wednesday',
+	'Thursday',
+	'Friday',
+	'Saturday',
+];
+
+/** "Thursday 4 March 2021" */
+export function formatDayInFull(day) {
+	const [year, month, date] = dayParts(day);
+	return `${WEEKDAY_NAMES[new Date(day).getUTCDay()]} ${date} ${MONTH_NAMES[month - 1]} ${year}`;
+}
+
 /** Months completed. Someone born on 29 February turns a year older on 1 March. */
 export function monthsBetween(earlier, later) {
 	const [fromYear, fromMonth, fromDate] = dayParts(earlier);

@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js';
 
-import references from '../assets/dose-references.json';
+import references from '../assets/dose-references.json' with { type: 'json' };
 import { DOSE_UNITS, NON_IONISING_TYPES } from '../constants/exams.js';
 
 const STORED_PLACES = 4;

@@ -72,3 +72,15 @@ export const isChildhoodDose = (birthDate, { type, date }) =>
 export const usesAdultFactors = (birthDate, series, today) =>
 	isChildOn(birthDate, today) ||
 	series.some(({ type, entries }) => isChildhoodDose(birthDate, { type, date: entries[0].date }));
+
+/** The type, zone and date of the earliest exam, or undefined. */
+export const firstExamOf = (series) =>
+	series.map(({ type, zone, entries }) => ({ type, zone, date: entries[0].date })).sort(byDate)[0];
+
+/** The dates of the exams with this type and zone, leaving out the stored exam `except`. */
+export function datesOfSeries(series, { type, zone }, except) {
+	const inSeries = (exam) => exam?.type === type && exam.zone === zone;
+	const dates = series.find(inSeries)?.entries.map(({ date }) => date) ?? [];
+	const own = inSeries(except) ? dates.indexOf(except.date) : -1;
+	return dates.filter((_, index) => index !== own);
+}

@@ -13,15 +13,29 @@ export function addToTotal(total, { units, estimated }) {
 
 export const formatUnits = (units) => formatDose(fromDoseUnits(units));
 
-export const isApproximate = (total) => total.estimatedUnits > 0;
+/** Whether "about" goes before a figure. "<0.01 mSv" is approximate as it stands. */
+export const needsAbout = (figure, estimated) => estimated && !figure.startsWith('<');
+
+const approximately = (figure, estimated) =>
+	needsAbout(figure, estimated) ? `about ${figure}` : figure;
 
 /** "about 7.00 mSv" when any of it is estimated, otherwise "7.00 mSv". */
 export const formatTotal = (total) =>
-	`${isApproximate(total) ? 'about ' : ''}${formatUnits(total.units)}`;
+	approximately(formatUnits(total.units), total.estimatedUnits > 0);
+
+/** One exam's dose, with "about" when it is estimated. */
+export const formatExamDose = ({ doseMSv, doseSource }) =>
+	approximately(formatDose(doseMSv), doseSource === 'ESTIMATED');
 
 /** How much of a total is estimated, or null when there is no dose to speak of. */
 export function estimatedPart({ units, estimatedUnits }) {
 	if (units === 0) return null;
 	if (estimatedUnits === 0) return 'none estimated';
 	return estimatedUnits === units ? 'all estimated' : `${formatUnits(estimatedUnits)} estimated`;
+}
+
+/** "about 9.00 mSv (2.00 mSv estimated)" */
+export function describeTotal(total) {
+	const part = estimatedPart(total);
+	return part ? `${formatTotal(total)} (${part})` : formatTotal(total);
 }

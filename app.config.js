@@ -1,0 +1,47 @@
+import { readFileSync } from 'node:fs';
+
+import { COLORS } from './constants/theme.js';
+import { APP_NAME } from './constants/wording.js';
+
+const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
+const identifier = process.env.APP_IDENTIFIER ?? 'org.radiologylog.app';
+
+export default {
+	name: APP_NAME,
+	slug: 'radiology-log',
+	scheme: 'radiologylog',
+	version,
+	icon: './assets/icon/icon.png',
+	userInterfaceStyle: 'dark',
+	backgroundColor: COLORS.background,
+	ios: { bundleIdentifier: identifier, supportsTablet: true },
+	android: {
+		package: identifier,
+		adaptiveIcon: { foregroundImage: './assets/icon/mark.png', backgroundColor: COLORS.background },
+		// Health records leave the phone only through a share or the backup that the user turned on.
+		allowBackup: false,
+		blockedPermissions: [
+			'android.permission.RECORD_AUDIO',
+			'android.permission.SYSTEM_ALERT_WINDOW',
+			'android.permission.VIBRATE',
+		],
+	},
+	web: { output: 'single', favicon: './assets/icon/icon.png' },
+	plugins: [
+		['expo-router', { sitemap: false }],
+		[
+			'expo-splash-screen',
+			{ image: './assets/icon/mark.png', imageWidth: 200, backgroundColor: COLORS.background },
+		],
+		[
+			'expo-image-picker',
+			{
+				cameraPermission: 'The camera is used only to photograph a report or image for an exam.',
+				photosPermission: 'Only the photos that you choose are copied, to be kept with an exam.',
+				microphonePermission: false,
+			},
+		],
+		['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+	],
+	extra: { backendUrl: process.env.BACKEND_URL },
+};

@@ -1,0 +1,68 @@
+import '@/global.css';
+
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { PortalHost } from '@rn-primitives/portal';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { lateView } from '@/components/lateView';
+import { Page } from '@/components/ui/screen';
+import { ReadFailure } from '@/components/ui/states';
+import { COLORS } from '@/constants/theme';
+import { createQueryClient } from '@/hooks/queryClient';
+
+const Background = lateView('Background', { unseen: true });
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.background } };
+
+const SHEETS = [
+	'person/new',
+	'person/[id]/edit',
+	'person/[id]/new-exam',
+	'exam/[id]/edit',
+	'exam/[id]/again',
+];
+
+// A link straight to a person or an exam still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ error, retry }) {
+	return (
+		<Page>
+			<ReadFailure error={error} onRetry={retry} />
+		</Page>
+	);
+}
+
+export default function RootLayout() {
+	const [queryClient] = useState(createQueryClient);
+	const [fontsLoaded, fontError] = useFonts({
+		Inter_400Regular,
+		Inter_500Medium,
+		Inter_600SemiBold,
+	});
+	// A browser swaps a font in when it arrives, but a phone does not. Without it, the system's serves.
+	if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
+
+	return (
+		<QueryClientProvider client={queryClient}>
+			<ThemeProvider value={THEME}>
+				<Stack screenOptions={{ headerShown: false }}>
+					<Stack.Screen name="(tabs)" />
+					{SHEETS.map((name) => (
+						<Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
+					))}
+				</Stack>
+				<Background />
+				<PortalHost />
+				<StatusBar style="light" />
+			</ThemeProvider>
+		</QueryClientProvider>
+	);
+}

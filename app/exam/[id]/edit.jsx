@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { lateView } from '@/components/lateView';
+import { WithExam } from '@/components/RecordGate';
+
+const ExamForm = lateView('ExamForm');
+
+export default function EditExamRoute() {
+	const { id } = useLocalSearchParams();
+	return (
+		<WithExam id={id}>{(exam, profile) => <ExamForm exam={exam} profile={profile} />}</WithExam>
+	);
+}

@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import AppMark from '@/components/AppMark';
+import BenefitNote from '@/components/exams/BenefitNote';
+import { Button } from '@/components/ui/button';
+import { ChartIcon, HistoryIcon, PrivateIcon } from '@/components/ui/icons';
+import { ErrorText } from '@/components/ui/notice';
+import { Page, ScrollBody } from '@/components/ui/screen';
+import { Heading, Text } from '@/components/ui/text';
+import { COLORS } from '@/constants/theme';
+import { APP_NAME } from '@/constants/wording';
+import { useFinishOnboarding } from '@/hooks/useOnboarding';
+
+const PROMISES = [
+	{
+		icon: HistoryIcon,
+		title: 'Every exam in one place',
+		detail: 'What was done, when and where, for each person, with a photo of the report.',
+	},
+	{
+		icon: ChartIcon,
+		title: 'Doses and repeats, worked out',
+		detail: 'No physics needed. Show the history to any doctor who asks.',
+	},
+	{
+		icon: PrivateIcon,
+		title: 'Kept on this device',
+		detail: 'It works offline. An account is only for backup, if you want one.',
+	},
+];
+
+export default function Onboarding() {
+	const finish = useFinishOnboarding();
+
+	return (
+		<Page>
+			<ScrollBody className="gap-6 p-6">
+				<View className="grow justify-center gap-6">
+					<View className="items-center gap-1">
+						<AppMark />
+						<Heading level={1} variant="figure" className="text-center">
+							{APP_NAME}
+						</Heading>
+						<Text className="text-center text-muted">
+							Your family’s X-rays and scans, on record.
+						</Text>
+					</View>
+					{PROMISES.map(({ icon: Icon, title, detail }) => (
+						<View key={title} className="flex-row gap-4">
+							<Icon size={26} strokeWidth={1.5} color={COLORS.primary} />
+							<View className="flex-1">
+								<Text variant="title">{title}</Text>
+								<Text variant="secondary">{detail}</Text>
+							</View>
+						</View>
+					))}
+				</View>
+				<View className="gap-3">
+					<BenefitNote />
+					<ErrorText>{finish.error?.message}</ErrorText>
+					<Button label="Continue without account" onPress={() => finish.mutate()} />
+				</View>
+			</ScrollBody>
+		</Page>
+	);
+}

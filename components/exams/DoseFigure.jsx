@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { needsAbout } from '@/lib/totals';
+
+/** A formatted dose, with a quiet "about" before it when it is or includes an estimate. */
+export default function DoseFigure({ figure, estimated, variant = 'title', className }) {
+	return (
+		<View className="max-w-full flex-row flex-wrap items-baseline gap-x-1">
+			{needsAbout(figure, estimated) ? <Text variant="secondary">about</Text> : null}
+			<Text variant={variant} className={['max-w-full', className]}>
+				{figure}
+			</Text>
+		</View>
+	);
+}

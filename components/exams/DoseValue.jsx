@@ -1,0 +1,109 @@
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Field, Input } from '@/components/ui/input';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { inputPropsOf } from '@/components/ui/text-field';
+import { DOSE_UNITS } from '@/constants/exams';
+import { doseDoubt, readDoseEntry, UNCONVERTIBLE_CAUSES } from '@/lib/doseEntry';
+
+import { EDIT } from './formEdits';
+
+// Half-typed text is often one of these, so they wait until the user leaves the field.
+const UNFINISHED_CAUSES = ['empty', 'not a number'];
+const MOST_LINES = 5;
+
+/** The one-tap ways out of a reading that is not yet a dose. */
+function useOffers({ mode, type, text, reading }) {
+	const { getValues, setValue, clearErrors } = useFormContext();
+
+	function leaveMode(next) {
+		setValue('dose.mode', next, EDIT);
+		setValue(`dose.${mode}`, '', { shouldDirty: true });
+		clearErrors('dose');
+	}
+
+	function switchMode(next) {
+		if (next === 'DLP') setValue('type', 'CT', EDIT);
+		setValue(`dose.${next}`, text, { shouldDirty: true });
+		leaveMode(next);
+	}
+
+	function keepInNotes() {
+		setValue('notes', `${getValues('notes')}\n${text.trim()}`.trim(), EDIT);
+		leaveMode('NONE');
+	}
+
+	if (reading.status === 'choices') {
+		return reading.choices.map((choice) => ({
+			label: `${choice.value} ${DOSE_UNITS[mode]}`,
+			onPress: () => setValue(`dose.${mode}`, choice.text, EDIT),
+		}));
+	}
+	if (UNCONVERTIBLE_CAUSES.includes(reading.cause)) {
+		return [{ label: 'Use the estimate, and keep this in Notes', onPress: keepInNotes }];
+	}
+	if (reading.cause !== 'other mode') return [];
+	if (mode === 'DLP')
+		return [{ label: 'Use it as the effective dose', onPress: () => switchMode('EFFECTIVE') }];
+	const label = type === 'CT' ? 'Use it as the DLP' : 'Make this a CT scan with that DLP';
+	return [{ label, onPress: () => switchMode('DLP') }];
+}
+
+/** The dose as the report prints it, with how it was read or what to do about it. */
+export default function DoseValue({ mode }) {
+	const { field, fieldState } = useController({ name: `dose.${mode}` });
+	const [type, zone] = useWatch({ name: ['type', 'zone'] });
+	const text = field.value;
+	const reading = readDoseEntry(text, mode);
+	const offers = useOffers({ mode, type, text, reading });
+
+	const refusedOutright =
+		reading.status === 'refused' && !UNFINISHED_CAUSES.includes(reading.cause);
+	const error = refusedOutright || fieldState.invalid ? reading.message : undefined;
+	const hint = reading.status === 'choices' && !error ? reading.message : reading.note;
+	const doubt =
+		reading.status === 'value' &&
+		type &&
+		zone &&
+		doseDoubt({ text, mode, value: reading.value, type, zone });
+
+	return (
+		<>
+			<Field
+				label={`Dose value (${mode === 'DLP' ? 'DLP, ' : ''}${DOSE_UNITS[mode]})`}
+				error={error}
+			>
+				<Input
+					label="Dose value"
+					placeholder="Type or paste it as printed"
+					invalid={Boolean(error)}
+					keyboardType="numbers-and-punctuation"
+					autoCapitalize="none"
+					autoCorrect={false}
+					// A one-line box would run the lines of a pasted dose table together.
+					multiline
+					rows={Math.min(text.split('\n').length, MOST_LINES)}
+					submitBehavior="blurAndSubmit"
+					{...inputPropsOf(field)}
+				/>
+				{hint ? <Text variant="secondary">{hint}</Text> : null}
+			</Field>
+			{offers.length > 0 ? (
+				<ChipRow>
+					{offers.map((offer) => (
+						<Chip key={offer.label} {...offer} />
+					))}
+				</ChipRow>
+			) : null}
+			{doubt ? (
+				<Notice message={doubt.message}>
+					{doubt.fix ? (
+						<Chip label={doubt.fix.label} onPress={() => field.onChange(doubt.fix.text)} />
+					) : null}
+				</Notice>
+			) : null}
+		</>
+	);
+}

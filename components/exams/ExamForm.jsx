@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { DateField } from '@/components/ui/date-field';
+import { FormSheet, useFormSheet } from '@/components/ui/form-sheet';
+import { TickIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/notice';
+import { goBack } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useSaveExam } from '@/hooks/useExams';
+import { useToday } from '@/hooks/useToday';
+import { formatDay } from '@/lib/dates';
+import { examTitle } from '@/lib/examLabels';
+import { formatExamDose } from '@/lib/totals';
+import { examDateRange, examFormSchema, examFormValues } from '@/schemas/ExamForm';
+
+import DoseFields from './DoseFields';
+import DosePreview from './DosePreview';
+import FacilityField from './FacilityField';
+import HistoryNotices from './HistoryNotices';
+import KindFields from './KindFields';
+
+/** What a follow-up takes from the earlier exam: never its date, dose or notes. */
+const followUpOf = ({ type, zone, facility, reason }) => ({ type, zone, facility, reason });
+
+/** Edits `exam`, or adds one for `profile`, starting from `earlierExam` if there is one. */
+export default function ExamForm({ profile, exam, earlierExam }) {
+	const today = useToday();
+	const dateRange = useMemo(
+		() => examDateRange(profile.birthDate, today),
+		[profile.birthDate, today],
+	);
+	const schema = useMemo(() => examFormSchema(dateRange), [dateRange]);
+	const { mutateAsync: saveExam } = useSaveExam();
+	const [lastSaved, setLastSaved] = useState(null);
+
+	const sheet = useFormSheet({
+		schema,
+		defaultValues: examFormValues(
+			exam ?? { date: today, ...(earlierExam && followUpOf(earlierExam)) },
+		),
+		save: (values) => saveExam({ ...values, id: exam?.id, profileId: profile.id }),
+		topFields: ['type', 'zone'],
+	});
+
+	const showExam = ({ id }) =>
+		sheet.leave(() => (exam ? goBack(`/exam/${id}`) : router.replace(`/exam/${id}`)));
+
+	function startAnother(saved) {
+		Keyboard.dismiss();
+		sheet.form.reset(examFormValues({ date: today, facility: saved.facility }));
+		setLastSaved(saved);
+		sheet.scrollToTop();
+	}
+
+	return (
+		<FormSheet sheet={sheet} title={exam ? 'Edit exam' : 'New exam'} onSaved={showExam}>
+			<Text variant="secondary" className="-mt-2 text-center">
+				For {profile.name}
+			</Text>
+			{lastSaved ? (
+				<Notice
+					icon={TickIcon}
+					message={`Saved: ${examTitle(lastSaved)}, ${formatDay(lastSaved.date)}, ${formatExamDose(lastSaved)}. Ready for the next one.`}
+				/>
+			) : null}
+			<KindFields key={lastSaved?.id}>
+				<DateField name="date" label="Date" range={dateRange} />
+			</KindFields>
+			<HistoryNotices profileId={profile.id} storedExam={exam} dateRange={dateRange} />
+			<DoseFields />
+			<DosePreview dateRange={dateRange} />
+			<FacilityField />
+			<TextField name="reason" label="Reason" optional placeholder="Why it was done" />
+			<TextField
+				name="notes"
+				label="Notes"
+				optional
+				multiline
+				rows={3}
+				textAlignVertical="top"
+				className="min-h-24"
+			/>
+			{exam ? null : (
+				<Button
+					label="Save and add another"
+					variant="secondary"
+					onPress={() => sheet.submit(startAnother)}
+				/>
+			)}
+		</FormSheet>
+	);
+}

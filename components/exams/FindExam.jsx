@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Field } from '@/components/ui/input';
+import { SearchBox } from '@/components/ui/search-box';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { examTitle } from '@/lib/examLabels';
+import { findExamNames } from '@/lib/examNames';
+
+const MOST_SHOWN = 6;
+
+/** Looks up an exam by the name on the report. `onFound` gets `{ name, type, zone, caveat }`. */
+export default function FindExam({ onFound }) {
+	const [query, setQuery] = useState('');
+	const [searching, setSearching] = useState(false);
+	const matches = searching ? findExamNames(query).slice(0, MOST_SHOWN) : [];
+
+	function search(text) {
+		setQuery(text);
+		setSearching(text.trim() !== '');
+	}
+
+	function choose(match) {
+		setQuery(match.name);
+		setSearching(false);
+		Keyboard.dismiss();
+		onFound(match);
+	}
+
+	return (
+		<Field label="Find exam" optional>
+			<SearchBox
+				label="Find exam"
+				placeholder="Hip, mammogram, PET-CT…"
+				value={query}
+				onChangeText={search}
+			/>
+			{matches.map((match) => (
+				<Touchable
+					key={match.name}
+					aria-label={`${match.name}. ${examTitle(match)}`}
+					onPress={() => choose(match)}
+					className="rounded-card bg-card px-3 py-2"
+				>
+					<Text>{match.name}</Text>
+					<Text variant="secondary">{examTitle(match)}</Text>
+				</Touchable>
+			))}
+			{searching && matches.length === 0 ? (
+				<View role="status">
+					<Text variant="secondary">No exam by that name. Choose its type and zone below.</Text>
+				</View>
+			) : null}
+		</Field>
+	);
+}

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { RepeatIcon } from '@/components/ui/icons';
+import { ErrorText, Notice } from '@/components/ui/notice';
+import { REPEAT_COUNT } from '@/constants/limits';
+import { useSeries } from '@/hooks/useHistory';
+import { readDateEntry } from '@/lib/dateEntry';
+import { formatDay } from '@/lib/dates';
+import { datesOfSeries } from '@/lib/history';
+import { countWith } from '@/lib/repetition';
+
+/** Says when the exam being entered looks like a duplicate, or will make a repeat. */
+export default function HistoryNotices({ profileId, storedExam, dateRange }) {
+	const [dateText, type, zone] = useWatch({ name: ['date', 'type', 'zone'] });
+	const { data: series, error } = useSeries(profileId);
+	const dates = useMemo(
+		() => (series ? datesOfSeries(series, { type, zone }, storedExam) : []),
+		[series, type, zone, storedExam],
+	);
+	const date = readDateEntry(dateText, dateRange).value;
+
+	if (error) return <ErrorText>{`Earlier exams could not be checked. ${error.message}`}</ErrorText>;
+	if (!date) return null;
+	const count = countWith(dates, date);
+	return (
+		<>
+			{dates.includes(date) ? (
+				<Notice
+					message={`An exam of this type and zone is already recorded on ${formatDay(date)}. Save this one if it was a separate exam.`}
+				/>
+			) : null}
+			{count >= REPEAT_COUNT ? (
+				<Notice
+					icon={RepeatIcon}
+					message={`This makes ${count} exams of this type and zone within 12 months, so it will show as a repeat. Repeats are normal in follow-up.`}
+				/>
+			) : null}
+		</>
+	);
+}

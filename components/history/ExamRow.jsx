@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import ExamDose from '@/components/exams/ExamDose';
+import TypeIcon from '@/components/exams/TypeIcon';
+import { Badge } from '@/components/ui/badge';
+import { Heading, Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { DOSE_SOURCE_LABELS } from '@/constants/exams';
+import { formatDay, yearOf } from '@/lib/dates';
+import { examTitle, whenAndWhere } from '@/lib/examLabels';
+import { formatExamDose } from '@/lib/totals';
+
+function ExamRow({ exam, repeated, startsYear }) {
+	const spoken = [
+		examTitle(exam),
+		formatDay(exam.date),
+		exam.facility,
+		exam.reason,
+		formatExamDose(exam),
+		DOSE_SOURCE_LABELS[exam.doseSource],
+		repeated && 'repeated',
+	];
+	return (
+		<View className="px-4 pb-1.5">
+			{startsYear ? (
+				<Heading level={3} variant="label" className="pb-1.5 pt-3">
+					{yearOf(exam.date)}
+				</Heading>
+			) : null}
+			<Touchable
+				aria-label={spoken.filter(Boolean).join(', ')}
+				onPress={() => router.navigate(`/exam/${exam.id}`)}
+				className="flex-row gap-3 rounded-card bg-card p-4"
+			>
+				<TypeIcon type={exam.type} />
+				<View className="flex-1">
+					<Text variant="title">{examTitle(exam)}</Text>
+					<Text variant="secondary">{whenAndWhere(exam)}</Text>
+					{exam.reason ? <Text variant="secondary">{exam.reason}</Text> : null}
+					<View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+						<ExamDose exam={exam} variant="body" />
+						{repeated ? <Badge label="repeated" highlighted /> : null}
+					</View>
+				</View>
+			</Touchable>
+		</View>
+	);
+}
+
+export default memo(ExamRow);

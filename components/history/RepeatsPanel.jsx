@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ForwardIcon, RepeatIcon } from '@/components/ui/icons';
+import { Panel } from '@/components/ui/panel';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { COLORS } from '@/constants/theme';
+import { examTitle } from '@/lib/examLabels';
+import { periodBetween } from '@/lib/examFilters';
+import { describeRepeat, REPEAT_ADVICE } from '@/lib/repeatWording';
+
+const SHOWN_AT_FIRST = 2;
+
+function Repeat({ repeat, onFilter }) {
+	const { type, zone, current, dates } = repeat;
+	const words = describeRepeat(repeat);
+	const count = current ? words.count : `Earlier: ${words.count}`;
+	const detailClass = current && 'text-primary-soft';
+	return (
+		<Touchable
+			aria-label={[examTitle(repeat), count, words.dates, words.dose].join('. ')}
+			accessibilityHint="Lists these exams"
+			onPress={() =>
+				onFilter({ type, zone, period: periodBetween(dates[0], dates[dates.length - 1]) })
+			}
+			className={[
+				'flex-row items-center gap-3 rounded-panel p-3',
+				current ? 'bg-primary-wash' : 'border border-border',
+			]}
+		>
+			<RepeatIcon size={20} color={current ? COLORS['primary-soft'] : COLORS.muted} />
+			<View className="flex-1">
+				<Text variant="title">{examTitle(repeat)}</Text>
+				<Text className="text-sm">{count}</Text>
+				<Text variant="secondary" className={detailClass}>
+					{words.dates}
+				</Text>
+				<Text variant="secondary" className={detailClass}>
+					{words.dose}
+				</Text>
+			</View>
+			<ForwardIcon size={18} color={COLORS.muted} />
+		</Touchable>
+	);
+}
+
+export default function RepeatsPanel({ repeats, onFilter }) {
+	const [expanded, setExpanded] = useState(false);
+	const shown = expanded ? repeats : repeats.slice(0, SHOWN_AT_FIRST);
+	return (
+		<Panel title="Repeated exams" className="gap-2">
+			{shown.map((repeat) => (
+				<Repeat key={examTitle(repeat)} repeat={repeat} onFilter={onFilter} />
+			))}
+			{repeats.length > SHOWN_AT_FIRST ? (
+				<Button
+					label={expanded ? 'Show fewer' : `Show all ${repeats.length} repeats`}
+					variant="plain"
+					aria-expanded={expanded}
+					onPress={() => setExpanded(!expanded)}
+				/>
+			) : null}
+			<Text variant="secondary">{REPEAT_ADVICE}</Text>
+		</Panel>
+	);
+}

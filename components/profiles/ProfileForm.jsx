@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+
+import { DateField } from '@/components/ui/date-field';
+import { DeleteButton } from '@/components/ui/delete-button';
+import { FormSheet, useFormSheet } from '@/components/ui/form-sheet';
+import { optionsOf } from '@/components/ui/picker';
+import { PickerField } from '@/components/ui/picker-field';
+import { goBack } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { showToast } from '@/components/ui/toast';
+import { SEX_LABELS } from '@/constants/profiles';
+import { PROFILE_COLORS } from '@/constants/theme';
+import { useEraseProfile, useProfiles, useSaveProfile } from '@/hooks/useProfiles';
+import { useToday } from '@/hooks/useToday';
+import { formatDay } from '@/lib/dates';
+import { firstExamOf } from '@/lib/history';
+import { countOf } from '@/lib/text';
+import { birthDateRange, profileFormSchema } from '@/schemas/ProfileForm';
+
+import ColourField from './ColourField';
+
+const SEX_OPTIONS = optionsOf(SEX_LABELS);
+
+function newPerson(family = []) {
+	const unused = PROFILE_COLORS.find(({ value }) => family.every(({ color }) => color !== value));
+	return { name: '', birthDate: '', sex: null, color: (unused ?? PROFILE_COLORS[0]).value };
+}
+
+/** Edits `profile`, whose history is `series`, or adds a person. */
+export default function ProfileForm({ profile, series = [] }) {
+	const today = useToday();
+	const { data: family } = useProfiles();
+	const { mutateAsync: saveProfile } = useSaveProfile();
+	const erase = useEraseProfile();
+	const examCount = series.reduce((count, { entries }) => count + entries.length, 0);
+
+	const sheet = useFormSheet({
+		schema: profileFormSchema({ today, firstExam: firstExamOf(series) }),
+		defaultValues: profile
+			? { ...profile, birthDate: formatDay(profile.birthDate) }
+			: newPerson(family),
+		save: (values) => saveProfile({ ...values, id: profile?.id }),
+	});
+
+	function leaveDeleted() {
+		sheet.leave(() => router.dismissTo('/'));
+		showToast('Person deleted');
+	}
+
+	return (
+		<FormSheet
+			sheet={sheet}
+			title={profile ? 'Edit person' : 'New person'}
+			onSaved={() => sheet.leave(goBack)}
+		>
+			<TextField name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+			<DateField name="birthDate" label="Date of birth" range={birthDateRange(today)} />
+			<PickerField name="sex" label="Sex" optional options={SEX_OPTIONS} noneLabel="Not given" />
+			<ColourField />
+			{profile ? (
+				<DeleteButton
+					label="Delete person"
+					title={`Delete ${profile.name}?`}
+					message={`Their ${countOf(examCount, 'exam')} and any photos will be deleted too. This cannot be undone.`}
+					erase={erase}
+					id={profile.id}
+					onDeleted={leaveDeleted}
+				/>
+			) : null}
+		</FormSheet>
+	);
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import BenefitNote from '@/components/exams/BenefitNote';
+import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/add-button';
+import { Button } from '@/components/ui/button';
+import { AddIcon, PeopleIcon } from '@/components/ui/icons';
+import { ScrollBody } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { useToday } from '@/hooks/useToday';
+import { isChildOn } from '@/lib/age';
+
+import ProfileTile from './ProfileTile';
+
+const addPerson = () => router.navigate('/person/new');
+
+export default function ProfileList({ profiles }) {
+	const today = useToday();
+
+	if (profiles.length === 0) {
+		return (
+			<ScrollBody>
+				<EmptyState
+					icon={PeopleIcon}
+					title="No one here yet"
+					message="Each person has their own history of exams. Start with yourself or someone you care for."
+				>
+					<Button label="Add the first person" icon={AddIcon} onPress={addPerson} />
+				</EmptyState>
+			</ScrollBody>
+		);
+	}
+
+	return (
+		<>
+			<ScrollBody contentContainerStyle={{ paddingBottom: ADD_BUTTON_CLEARANCE }}>
+				<View className="gap-1.5">
+					{profiles.map((profile) => (
+						<ProfileTile
+							key={profile.id}
+							profile={profile}
+							today={today}
+							onPress={() => router.navigate(`/person/${profile.id}`)}
+						/>
+					))}
+				</View>
+				<BenefitNote adultFactors={profiles.some(({ birthDate }) => isChildOn(birthDate, today))} />
+			</ScrollBody>
+			<AddButton label="Add person" aboveTabs onPress={addPerson} />
+		</>
+	);
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import TotalFigure from '@/components/history/TotalFigure';
+import { ForwardIcon } from '@/components/ui/icons';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { COLORS } from '@/constants/theme';
+import { formatAge } from '@/lib/age';
+import { countOf } from '@/lib/text';
+import { describeTotal } from '@/lib/totals';
+
+import Avatar from './Avatar';
+
+export default function ProfileTile({ profile, today, onPress }) {
+	const { name, birthDate, recent, lifetime } = profile;
+	const summary = `${formatAge(birthDate, today)} · ${countOf(lifetime.count, 'exam')}`;
+	return (
+		<Touchable
+			aria-label={`${name}, ${summary}. Last 12 months ${describeTotal(recent)}. Lifetime ${describeTotal(lifetime)}.`}
+			onPress={onPress}
+			className="gap-3 rounded-card bg-card p-4"
+		>
+			<View className="flex-row items-center gap-3">
+				<Avatar profile={profile} />
+				<View className="flex-1">
+					<Text variant="title">{name}</Text>
+					<Text variant="secondary">{summary}</Text>
+				</View>
+				<ForwardIcon size={18} color={COLORS.muted} />
+			</View>
+			<View className="flex-row flex-wrap gap-3 border-t border-border pt-3">
+				<TotalFigure label="Last 12 months" total={recent} />
+				<TotalFigure label="Lifetime" total={lifetime} />
+			</View>
+		</Touchable>
+	);
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { Button } from './button';
+import { Confirm } from './confirm';
+import { DeleteIcon } from './icons';
+
+/** Runs the mutation `erase` on `id` once the user has confirmed. A failure stays in the dialog. */
+export function DeleteButton({ label, title, message, erase, id, onDeleted }) {
+	const [asking, setAsking] = useState(false);
+
+	function close() {
+		setAsking(false);
+		erase.reset();
+	}
+
+	function finish() {
+		setAsking(false);
+		onDeleted();
+	}
+
+	return (
+		<>
+			<Button
+				label={label}
+				icon={DeleteIcon}
+				variant="destructive-outline"
+				onPress={() => setAsking(true)}
+			/>
+			{asking ? (
+				<Confirm
+					title={title}
+					message={message}
+					busy={erase.isPending}
+					error={erase.error}
+					onCancel={close}
+					onConfirm={() => erase.mutate(id, { onSuccess: finish })}
+				/>
+			) : null}
+		</>
+	);
+}

@@ -1,0 +1,110 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useRef, useState } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { guardUnload } from '@/device/unloadGuard';
+
+import { Confirm } from './confirm';
+import { ErrorText } from './notice';
+import { ScrollBody } from './screen';
+import { Sheet } from './sheet';
+
+/**
+ * The state of a FormSheet. `save` gets the schema's output, and may reject. `topFields` are the
+ * required pickers, which must sit near the top of the form.
+ */
+export function useFormSheet({ schema, defaultValues, save, topFields = [] }) {
+	const form = useForm({
+		resolver: standardSchemaResolver(schema),
+		defaultValues,
+		mode: 'onTouched',
+	});
+	const [failure, setFailure] = useState(null);
+	const scroller = useRef(null);
+	// Refs, not state: a second tap can arrive before the next render.
+	const saving = useRef(false);
+	const finished = useRef(false);
+
+	const scrollToTop = () => scroller.current?.scrollTo({ y: 0 });
+
+	// A text box with an error takes the focus and so comes into view. A picker cannot.
+	function showErrors(errors) {
+		if (topFields.some((name) => errors[name])) scrollToTop();
+	}
+
+	async function submit(onSaved) {
+		if (saving.current || finished.current) return;
+		saving.current = true;
+		try {
+			await form.handleSubmit(async (values) => {
+				setFailure(null);
+				onSaved(await save(values));
+			}, showErrors)();
+		} catch (error) {
+			setFailure(error);
+		} finally {
+			saving.current = false;
+		}
+	}
+
+	/** Navigates away without asking about what was typed. */
+	function leave(navigate) {
+		finished.current = true;
+		navigate();
+	}
+
+	return {
+		form,
+		failure,
+		scroller,
+		scrollToTop,
+		submit,
+		leave,
+		isFinished: () => finished.current,
+	};
+}
+
+function DiscardGuard({ isFinished }) {
+	const navigation = useNavigation();
+	const { isDirty } = useFormState();
+	const [heldAction, setHeldAction] = useState(null);
+
+	usePreventRemove(isDirty, ({ data: { action } }) => {
+		if (isFinished()) return navigation.dispatch(action);
+		Keyboard.dismiss();
+		setHeldAction(action);
+	});
+	useEffect(() => (isDirty ? guardUnload() : undefined), [isDirty]);
+
+	if (!heldAction) return null;
+	return (
+		<Confirm
+			title="Discard your changes?"
+			message="What you entered here has not been saved."
+			confirmLabel="Discard"
+			onCancel={() => setHeldAction(null)}
+			onConfirm={() => navigation.dispatch(heldAction)}
+		/>
+	);
+}
+
+/** A form in a sheet. It shows a failed save, and asks before typed text is lost. */
+export function FormSheet({ sheet, title, onSaved, children }) {
+	const { form, failure, scroller, submit, isFinished } = sheet;
+	return (
+		<FormProvider {...form}>
+			<Sheet title={title} onSave={() => submit(onSaved)}>
+				<ErrorText className="px-5 pb-2">
+					{failure && `Not saved. What you entered is still here. ${failure.message}`}
+				</ErrorText>
+				<ScrollBody ref={scroller} className="p-5 pt-2">
+					{children}
+				</ScrollBody>
+				<DiscardGuard isFinished={isFinished} />
+			</Sheet>
+		</FormProvider>
+	);
+}

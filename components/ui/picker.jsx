@@ -1,0 +1,119 @@
+import { useId, useState } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
+import DropDownPicker from 'react-native-dropdown-picker';
+
+import { COLORS, FONTS } from '@/constants/theme';
+import { choiceKeys, focusById, pressOnSpace } from '@/device/keys';
+import { fontSize } from '@/device/textScale';
+
+import { DownIcon, TickIcon, UpIcon } from './icons';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+// The library cannot tell a null value from no choice, so "none" travels as this.
+const NONE = 'none';
+
+// Phones have no listbox role.
+const LIST_ROLE = Platform.select({ web: 'listbox', default: 'list' });
+
+const BOX = { borderRadius: 10, borderColor: COLORS.border, backgroundColor: COLORS.card };
+// In the flow of the page: floating options can open behind a sheet, or miss taps on Android.
+const OPTIONS_BOX = { ...BOX, position: 'relative', top: 0 };
+
+/** `{ A: 'Label' }` as the options of a Picker or RadioGroup. */
+export const optionsOf = (labels, hints = {}) =>
+	Object.entries(labels).map(([value, label]) => ({ value, label, hint: hints[value] }));
+
+function Option({ item, isSelected, onPress }) {
+	return (
+		<Touchable
+			role="option"
+			aria-label={item.label}
+			aria-selected={isSelected}
+			accessibilityHint={item.hint}
+			onPress={() => onPress(item)}
+			className="flex-row items-center gap-2 px-3 py-2"
+		>
+			<View className="flex-1">
+				<Text>{item.label}</Text>
+				{item.hint ? <Text variant="secondary">{item.hint}</Text> : null}
+			</View>
+			{isSelected ? <TickIcon size={20} color={COLORS.primary} /> : null}
+		</Touchable>
+	);
+}
+
+const OpenArrow = () => <DownIcon size={20} color={COLORS.muted} />;
+const CloseArrow = () => <UpIcon size={20} color={COLORS.muted} />;
+
+/** One choice from a short list. With `noneLabel`, choosing nothing (null) is an option too. */
+export function Picker({
+	label,
+	options,
+	value,
+	onChange,
+	placeholder,
+	noneLabel,
+	invalid = false,
+}) {
+	const [open, setOpen] = useState(false);
+	const id = useId();
+	const listId = `${id}-options`;
+	const items = noneLabel ? [{ value: NONE, label: noneLabel }, ...options] : options;
+	const chosen = items.find((item) => item.value === (value ?? NONE));
+
+	function close() {
+		setOpen(false);
+		focusById(id);
+	}
+
+	function choose(item) {
+		onChange(item.value === NONE ? null : item.value);
+		close();
+	}
+
+	return (
+		<View {...choiceKeys(close)}>
+			<DropDownPicker
+				items={items}
+				value={chosen?.value ?? null}
+				placeholder={placeholder}
+				open={open}
+				setOpen={setOpen}
+				onOpen={() => Platform.OS !== 'web' && Keyboard.dismiss()}
+				onSelectItem={choose}
+				listMode="SCROLLVIEW"
+				dropDownDirection="BOTTOM"
+				maxHeight={2000}
+				zIndex={0}
+				renderListItem={Option}
+				ArrowDownIconComponent={OpenArrow}
+				ArrowUpIconComponent={CloseArrow}
+				style={[
+					BOX,
+					{ minHeight: 46, paddingHorizontal: 12 },
+					invalid && { borderColor: COLORS.destructive },
+				]}
+				dropDownContainerStyle={OPTIONS_BOX}
+				textStyle={{ color: COLORS.foreground, fontFamily: FONTS.normal, fontSize: fontSize(16) }}
+				placeholderStyle={{ color: COLORS.muted }}
+				scrollViewProps={{
+					id: listId,
+					role: LIST_ROLE,
+					'aria-label': `${label} options`,
+					scrollEnabled: false,
+					keyboardShouldPersistTaps: 'handled',
+				}}
+				props={{
+					id,
+ role: 'combobox',
+					'aria-label': label,
+					'aria-expanded': open,
+					'aria-controls': open ? listId : undefined,
+					accessibilityValue: { text: chosen?.label },
+					...pressOnSpace(() => setOpen(!open)),
+				}}
+			/>
+		</View>
+	);
+}

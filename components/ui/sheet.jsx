@@ -1,0 +1,40 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { useId } from 'react';
+import { Platform, View } from 'react-native';
+
+import { COLORS } from '@/constants/theme';
+
+import { IconButton } from './button';
+import { DialogHost } from './dialog-host';
+import { CloseIcon, SaveIcon } from './icons';
+import { goBack, Page } from './screen';
+import { Heading } from './text';
+
+/** A modal route: close, title and, with `onSave`, a tick that no keyboard can hide. */
+export function Sheet({ title, onSave, children }) {
+	// On iOS a sheet lies above the app's own portal host, so its dialogs need one of their own.
+	const host = useId();
+	return (
+		<DialogHost value={host}>
+			<Page underStatusBar={Platform.OS !== 'ios'}>
+				<View className="flex-row items-center px-3 py-2">
+					<IconButton
+						label="Close"
+						icon={CloseIcon}
+						size={28}
+						color={COLORS.muted}
+						onPress={() => goBack()}
+					/>
+					<Heading level={1} className="flex-1 text-center text-title">
+						{title}
+					</Heading>
+					<View className="h-11 w-11 items-center justify-center">
+						{onSave ? <IconButton label="Save" icon={SaveIcon} size={28} onPress={onSave} /> : null}
+					</View>
+				</View>
+				{children}
+			</Page>
+			<PortalHost name={host} />
+		</DialogHost>
+	);
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { claimDatabase } from '@/device/databaseAccess';
+
+import { migrate } from './migrations';
+
+export const DATABASE_NAME = 'radiology-log.db';
+
+async function open(name) {
+	let sql;
+	try {
+		await claimDatabase();
+		sql = await openDatabaseAsync(name);
+		// With the default rollback journal, deleted text is overwritten and no log keeps a copy.
+		await sql.execAsync('PRAGMA secure_delete = ON');
+		await migrate(sql);
+		return sql;
+	} catch (cause) {
+		await sql?.closeAsync();
+		throw new Error(`Your records could not be opened, and are unchanged. ${cause.message}`, {
+			cause,
+		});
+	}
+}
+
+async function inTransaction(sql, task) {
+	await sql.execAsync('BEGIN IMMEDIATE');
+	try {
+		const result = await task(sql);
+		await sql.execAsync('COMMIT');
+		return result;
+	} catch (error) {
+		// SQLite rolls back by itself on a full disk, and a second rollback would hide that cause.
+		if (await sql.isInTransactionAsync()) await sql.execAsync('ROLLBACK');
+		throw error;
+	}
+}
+
+/**
+ * One connection on which tasks take turns, because expo-sqlite's own transactions may overlap.
+ * It opens on first use, and again after a failure. A task must not wait for another task.
+ */
+export function createDatabase({ name = DATABASE_NAME, now = Date.now, newId = randomUUID } = {}) {
+	let sql;
+	let lastTurn = Promise.resolve();
+
+	function takeTurn(task) {
+		const result = lastTurn.then(async () => task((sql ??= await open(name))));
+		lastTurn = Promise.allSettled([result]);
+		return result;
+	}
+
+	return {
+		now,
+		newId,
+		read: takeTurn,
+		write: (task) => takeTurn(() => inTransaction(sql, task)),
+		async close() {
+ await lastTurn;
+ await sql?.closeAsync();
+ sql = undefined;
+},
+	};
+}

@@ -1,0 +1,4 @@
+import { createDatabase } from './connection';
+
+/** The app's one database. */
+export const database = createDatabase();

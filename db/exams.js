@@ -1,0 +1,56 @@
+import { deriveDose } from '@/lib/dose';
+import { examSchema } from '@/schemas/Exam';
+
+import { findRecord, nextStamps, putRecords, requireRecord } from './rows';
+
+const DOSE_CAUSES = ['type', 'zone', 'doseMode', 'doseInput'];
+const SUGGESTED_FACILITIES = 200;
+
+export const findExam = (database, id) => database.read((sql) => findRecord(sql, 'exams', id));
+
+function doseFor(values, previous) {
+	if (!previous || DOSE_CAUSES.some((field) => values[field] !== previous[field])) {
+		return deriveDose(values);
+	}
+	// An untouched dose stays as it was stored, even if a later release revises the tables.
+	return { doseMSv: previous.doseMSv, doseSource: previous.doseSource };
+}
+
+/** Adds an exam, or changes the one with `values.id`. Returns the stored record. */
+export const saveExam = (database, values) =>
+	database.write(async (sql) => {
+		await requireRecord(sql, 'profiles', values.profileId);
+		const previous = values.id && (await requireRecord(sql, 'exams', values.id));
+		const exam = examSchema.parse({
+			...values,
+			...doseFor(values, previous),
+			...nextStamps(database, previous),
+		});
+		await putRecords(sql, 'exams', [exam]);
+		return exam;
+	});
+
+/** The exams of the same type and zone just before and just after this one. Either may be null. */
+export const findNeighbours = (database, { id, profileId, type, zone, date, createdAt }) =>
+	database.read(async (sql) => {
+		const nearest = (comparison, order) =>
+			sql.getFirstAsync(
+				`SELECT id, date, facility FROM exams INDEXED BY exams_by_series
+				WHERE profileId = ? AND type = ? AND zone = ? AND (date, createdAt, id) ${comparison} (?, ?, ?)
+				ORDER BY date ${order}, createdAt ${order}, id ${order} LIMIT 1`,
+				[profileId, type, zone, date, createdAt, id],
+			);
+		const [previous, next] = await Promise.all([nearest('<', 'DESC'), nearest('>', 'ASC')]);
+		return { previous, next };
+	});
+
+/** The family's facilities, the last one entered first. */
+export async function listFacilities(database) {
+	const rows = await database.read((sql) =>
+		sql.getAllAsync(
+			`SELECT facility FROM exams WHERE facility IS NOT NULL
+			GROUP BY facility ORDER BY max(updatedAt) DESC LIMIT ${SUGGESTED_FACILITIES}`,
+		),
+	);
+	return rows.map(({ facility }) => facility);
+}

@@ -1,0 +1,52 @@
+import { byDate } from '@/lib/history';
+import { searchWords } from '@/lib/text';
+
+const LISTED = 'id, date, type, zone, facility, reason, doseMSv, doseSource';
+const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC, id DESC';
+
+/**
+ * A person's whole history as series (see lib/history.js). It comes from one index, as one JSON
+ * text a series, because handing over thousands of rows costs far more than reading them.
+ */
+export async function listSeries(database, profileId) {
+	const rows = await database.read((sql) =>
+		sql.getAllAsync(
+			`SELECT type, zone, json_group_array(json_object(
+				'date', date, 'units', doseUnits, 'estimated', doseSource = 'ESTIMATED'
+			)) AS entries
+			FROM exams WHERE profileId = ? GROUP BY type, zone`,
+			[profileId],
+		),
+	);
+	return rows.map((row) => ({ ...row, entries: JSON.parse(row.entries).sort(byDate) }));
+}
+
+function matching(profileId, { type, zone, period, search = '' }) {
+	const tests = [
+		['profileId = ?', profileId],
+		['type = ?', type],
+		['zone = ?', zone],
+		['date >= ?', period?.from],
+		['date <= ?', period?.to],
+		...searchWords(search).map((word) => ['instr(searchText, ?)', word]),
+	].filter(([, value]) => value);
+	return {
+		where: tests.map(([test]) => test).join(' AND '),
+		values: tests.map(([, value]) => value),
+	};
+}
+
+/** One page of the exams that pass the filters, newest first, with the `count` of all that do. */
+export function listExams(database, profileId, filters, { offset, limit }) {
+	const { where, values } = matching(profileId, filters);
+	return database.read(async (sql) => {
+		const [exams, { count }] = await Promise.all([
+			sql.getAllAsync(
+				`SELECT ${LISTED} FROM exams WHERE ${where} ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
+				[...values, limit, offset],
+			),
+			sql.getFirstAsync(`SELECT count(*) AS count FROM exams WHERE ${where}`, values),
+		]);
+		return { exams, count };
+	});
+}

@@ -1,0 +1,70 @@
+// Migration N takes a database from version N - 1 to N. A released migration never changes.
+//
+// There are no foreign keys: a backup can bring an exam whose person was deleted on another phone,
+// and that exam must be kept. A tombstone is a row with only its id and two times.
+const MIGRATIONS = [
+	`
+	CREATE TABLE profiles (
+		id TEXT PRIMARY KEY NOT NULL,
+		name TEXT,
+		birthDate TEXT,
+		sex TEXT,
+		color TEXT,
+		createdAt TEXT,
+		updatedAt TEXT NOT NULL,
+		deletedAt TEXT,
+		CHECK (deletedAt IS NULL OR coalesce(name, birthDate, sex, color, createdAt) IS NULL)
+	);
+
+	CREATE TABLE exams (
+		id TEXT PRIMARY KEY NOT NULL,
+		profileId TEXT,
+		date TEXT,
+		type TEXT,
+		zone TEXT,
+		facility TEXT,
+		reason TEXT,
+		doseMode TEXT,
+		doseInput TEXT,
+		doseMSv TEXT,
+		doseSource TEXT,
+		notes TEXT,
+		createdAt TEXT,
+		updatedAt TEXT NOT NULL,
+		deletedAt TEXT,
+		searchText TEXT,
+		doseUnits INTEGER GENERATED ALWAYS AS (CAST(replace(doseMSv, '.', '') AS INTEGER)) STORED,
+		CHECK (deletedAt IS NULL OR coalesce(profileId, date, type, zone, facility, reason, doseMode,
+			doseInput, doseMSv, doseSource, notes, createdAt, searchText) IS NULL)
+	);
+	CREATE INDEX exams_by_date ON exams (profileId, date, createdAt, id);
+	CREATE INDEX exams_by_series ON exams (profileId, type, zone, date, doseUnits, doseSource);
+
+	CREATE TABLE photos (
+		id TEXT PRIMARY KEY NOT NULL,
+		examId TEXT NOT NULL,
+		localUri TEXT NOT NULL,
+		remotePath TEXT,
+		width INTEGER NOT NULL,
+		height INTEGER NOT NULL,
+		kind TEXT NOT NULL,
+		uploadState TEXT NOT NULL,
+		createdAt TEXT NOT NULL
+	);
+	CREATE INDEX photos_by_exam ON photos (examId, createdAt);
+
+	CREATE TABLE photo_tombstones (id TEXT PRIMARY KEY NOT NULL, deletedAt TEXT NOT NULL);
+	`,
+];
+
+export async function migrate(sql) {
+	const { user_version: version } = await sql.getFirstAsync('PRAGMA user_version');
+	if (version > MIGRATIONS.length) {
+		throw new Error('They were saved by a newer release of the app. Update the app to open them.');
+	}
+	for (let next = version + 1; next <= MIGRATIONS.length; next++) {
+		await sql.withTransactionAsync(() =>
+			sql.execAsync(`${MIGRATIONS[next - 1]} PRAGMA user_version = ${next};`),
+		);
+	}
+}

@@ -1,0 +1,75 @@
+import { foldText } from '@/lib/text';
+import { nextUpdatedAt } from '@/lib/versions';
+
+const STAMPS = ['id', 'updatedAt', 'deletedAt'];
+
+/** The fields that a tombstone gives up. */
+const CONTENT = {
+	profiles: ['name', 'birthDate', 'sex', 'color', 'createdAt'],
+	exams: [
+		'profileId',
+		'date',
+		'type',
+		'zone',
+		'facility',
+		'reason',
+		'doseMode',
+		'doseInput',
+		'doseMSv',
+		'doseSource',
+		'notes',
+		'createdAt',
+	],
+};
+
+const ROWS_PER_INSERT = 500;
+
+/** A table's record fields, as a list for SELECT. */
+export const columnsOf = (table) => [...STAMPS, ...CONTENT[table]].join(', ');
+
+// SQLite cannot ignore accents, so the searched fields are also kept folded.
+const searchTextOf = ({ reason, facility, notes }) =>
+	foldText([reason, facility, notes].filter(Boolean).join('\n')) || null;
+
+/** Stores whole records or tombstones, replacing any with the same id. */
+export async function putRecords(sql, table, records) {
+	const fields = [...STAMPS, ...CONTENT[table]];
+	const searched = table === 'exams';
+	const columns = searched ? [...fields, 'searchText'] : fields;
+	const placeholders = `(${columns.map(() => '?')})`;
+	const valuesOf = (record) => [
+		...fields.map((field) => record[field] ?? null),
+		...(searched ? [searchTextOf(record)] : []),
+	];
+
+	for (let start = 0; start < records.length; start += ROWS_PER_INSERT) {
+		const batch = records.slice(start, start + ROWS_PER_INSERT);
+		await sql.runAsync(
+			`INSERT OR REPLACE INTO ${table} (${columns}) VALUES ${batch.map(() => placeholders)}`,
+			batch.flatMap(valuesOf),
+		);
+	}
+}
+
+/** The record with this id, or null if there is none or it is deleted. */
+export const findRecord = (sql, table, id) =>
+	sql.getFirstAsync(`SELECT ${columnsOf(table)} FROM ${table} WHERE id = ? AND deletedAt IS NULL`, [
+		id,
+	]);
+
+export async function requireRecord(sql, table, id) {
+	const record = await findRecord(sql, table, id);
+	if (!record) throw new Error(`This ${table === 'exams' ? 'exam' : 'person'} has been deleted.`);
+	return record;
+}
+
+/** The id and times of a new record, or of the next version of `previous`. */
+export function nextStamps(database, previous) {
+	const updatedAt = nextUpdatedAt(database.now(), previous?.updatedAt);
+	return {
+		id: previous?.id ?? database.newId(),
+		createdAt: previous?.createdAt ?? updatedAt,
+		updatedAt,
+		deletedAt: null,
+	};
+}

@@ -1,0 +1,2 @@
+/** A phone app has no tab to close. */
+export function guardUnload() {}

@@ -1,0 +1,60 @@
+// Reaches the app's own SQLite in the browser, through the worker that the app has opened.
+import { randomUUID } from 'node:crypto';
+
+import { deriveDose } from '../../lib/dose.js';
+import { foldText } from '../../lib/text.js';
+import { sampleExam, samplePerson } from '../../testing/samples.js';
+
+/** Call on a page or context before it loads the app. */
+export const exposeDatabase = (target) =>
+	target.addInitScript(() => {
+		window.Worker = class extends Worker {
+			constructor(...args) {
+				super(...args);
+				window.sqliteWorker ??= this;
+			}
+		};
+	});
+
+const askWorker = (page, type, data) =>
+	page.evaluate(
+		(message) =>
+			new Promise((resolve, reject) => {
+				window.sqliteWorker.addEventListener('message', ({ data: { id, result, error } }) => {
+					if (id !== message.id) return;
+					if (error) reject(error);
+					else resolve(result instanceof Uint8Array ? new TextDecoder().decode(result) : result);
+				});
+				window.sqliteWorker.postMessage(message);
+			}),
+		{ id: randomUUID(), type, data: { nativeDatabaseId: 0, ...data } },
+	);
+
+export const runSql = (page, source) => askWorker(page, 'exec', { source });
+
+/** Every byte of the database, as text. */
+export const databaseText = (page) => askWorker(page, 'serialize', { schemaName: 'main' });
+
+const literal = (value) => (value === null ? 'NULL' : `'${String(value).replaceAll("'", "''")}'`);
+
+export const insertSql = (table, row) => `INSERT INTO ${table} (${Object.keys(row)}) VALUES (${Object.values(row).map(literal)});`;
+
+function stamps() {
+	const now = new Date().toISOString();
+	return { id: randomUUID(), createdAt: now, updatedAt: now };
+}
+
+/** Stores a person with their exams, behind the app's back. It shows them after its next load. */
+export async function storeHistory(page, personValues, examValues = []) {
+	const person = { ...samplePerson(personValues), ...stamps() };
+	const exams = examValues.map(sampleExam).map((exam) => ({
+		...exam,
+		...deriveDose(exam),
+		...stamps(),
+		profileId: person.id,
+		searchText: foldText([exam.reason, exam.facility, exam.notes].join('\n')),
+	}));
+	const inserts = [insertSql('profiles', person), ...exams.map((exam) => insertSql('exams', exam))];
+	await runSql(page, `BEGIN; ${inserts.join('\n')} COMMIT;`);
+	return { person, exams };
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { database } from '@/db/database';
+import { eraseExam } from '@/db/deletion';
+import { findExam, findNeighbours, listFacilities, saveExam } from '@/db/exams';
+
+import { recordKey, useRecordWrite } from './useRecords';
+
+const examKey = (id) => recordKey('exam', id);
+
+/** Its data is null when the exam does not exist. */
+export const useExam = (id) =>
+	useQuery({ queryKey: examKey(id), queryFn: () => findExam(database, id) });
+
+export const useNeighbours = (exam) =>
+	useQuery({
+		queryKey: recordKey('neighbours', exam.id, exam.updatedAt),
+		queryFn: () => findNeighbours(database, exam),
+	});
+
+export const useFacilities = () =>
+	useQuery({ queryKey: recordKey('facilities'), queryFn: () => listFacilities(database) });
+
+export const useSaveExam = () => useRecordWrite((values) => saveExam(database, values), examKey);
+
+export const useEraseExam = () => useRecordWrite((id) => eraseExam(database, id));

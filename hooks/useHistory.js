@@ -1,0 +1,39 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { database } from '@/db/database';
+import { listExams, listSeries } from '@/db/history';
+
+import { recordKey } from './useRecords';
+
+const FIRST_PAGE = { offset: 0, limit: 30 };
+
+const seriesQuery = (profileId) => ({
+	queryKey: recordKey('series', profileId),
+	queryFn: () => listSeries(database, profileId),
+	// Comparing thousands of entries costs more than the render that it might save.
+	structuralSharing: false,
+});
+
+const examListQuery = (profileId, filters) => ({
+	queryKey: recordKey('examList', profileId, filters),
+	queryFn: ({ pageParam }) => listExams(database, profileId, filters, pageParam),
+	initialPageParam: FIRST_PAGE,
+	// Pages double, so that rereading a long list after a write takes only a few queries.
+	getNextPageParam: ({ count }, pages, { offset, limit }) =>
+		offset + limit < count ? { offset: offset + limit, limit: limit * 2 } : undefined,
+});
+
+export const useSeries = (profileId) => useQuery(seriesQuery(profileId));
+
+const joinPages = ({ pages }) => ({
+	exams: pages.flatMap(({ exams }) => exams),
+	count: pages[0].count,
+});
+
+/** Its data is `{ exams, count }`: those read so far, and how many pass the filters. */
+export const useExamList = (profileId, filters) =>
+	useInfiniteQuery({
+		...examListQuery(profileId, filters),
+		select: joinPages,
+		placeholderData: keepPreviousData,
+	});

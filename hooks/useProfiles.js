@@ -1,0 +1,32 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { database } from '@/db/database';
+import { eraseProfile } from '@/db/deletion';
+import { findProfile, listProfiles, saveProfile } from '@/db/profiles';
+
+import { recordKey, useRecordWrite } from './useRecords';
+import { useToday } from './useToday';
+
+const profileKey = (id) => recordKey('profile', id);
+
+export const profileQuery = (id) => ({
+	queryKey: profileKey(id),
+	queryFn: () => findProfile(database, id),
+});
+
+export function useProfiles() {
+	const today = useToday();
+	return useQuery({
+		queryKey: recordKey('profiles', today),
+		queryFn: () => listProfiles(database, today),
+		placeholderData: keepPreviousData,
+	});
+}
+
+/** Its data is null when the person does not exist. */
+export const useProfile = (id) => useQuery(profileQuery(id));
+
+export const useSaveProfile = () =>
+	useRecordWrite((values) => saveProfile(database, values), profileKey);
+
+export const useEraseProfile = () => useRecordWrite((id) => eraseProfile(database, id));

@@ -1,0 +1,25 @@
+import { z } from 'zod/v3';
+
+import { EARLIEST_BIRTH_DATE } from '../constants/profiles.js';
+import { formatDay } from '../lib/dates.js';
+import { examTitle } from '../lib/examLabels.js';
+import { typedText } from './fields.js';
+import { profileFields } from './Profile.js';
+import { typedDate } from './typedDate.js';
+
+export const birthDateRange = (today) => ({ earliest: EARLIEST_BIRTH_DATE, today });
+
+/** `firstExam` is the person's earliest exam, if they have any. */
+export function profileFormSchema({ today, firstExam }) {
+	const beforeFirstExam = z.string().refine(
+		(birthDate) => !firstExam || birthDate <= firstExam.date,
+		() => ({
+			message: `This is after their first exam (${examTitle(firstExam)}, ${formatDay(firstExam.date)}). Correct one of the two dates.`,
+		}),
+	);
+	return z.object({
+		...profileFields,
+		name: typedText.pipe(profileFields.name),
+		birthDate: typedDate(birthDateRange(today)).pipe(beforeFirstExam),
+	});
+}
