@@ -21,6 +21,7 @@ export function postgresDatabase(url) {
 				await transaction.raw('select pg_advisory_xact_lock(?)', [MIGRATION_LOCK]);
 				await migrate(transaction);
 			}),
+		utf8Sql: (text) => `convert_to(${text}, 'UTF8')`,
 		// PostgreSQL reclaims deleted rows in its own time.
 		scrub: async () => {},
 	};

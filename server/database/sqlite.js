@@ -11,6 +11,7 @@ export const SQLITE_FILE = 'server.sqlite';
 const PRAGMAS = [
 	`page_size = ${SQLITE_PAGE_BYTES}`,
 	'journal_mode = WAL',
+	'wal_autocheckpoint = 4000',
 	'synchronous = FULL',
 	'secure_delete = ON',
 	'foreign_keys = ON',
@@ -24,8 +25,16 @@ function createPrivateFile(dataDir) {
 	return filename;
 }
 
+/** Knex compiles every query anew, which costs more than running it. Our queries are few. */
+function reuseStatements(connection) {
+	const prepare = connection.prepare.bind(connection);
+	const statements = new Map();
+	connection.prepare = (sql) => statements.get(sql) ?? statements.set(sql, prepare(sql)).get(sql);
+}
+
 function configure(connection, done) {
 	for (const pragma of PRAGMAS) connection.pragma(pragma);
+	reuseStatements(connection);
 	done();
 }
 
@@ -41,5 +50,11 @@ export function sqliteDatabase(dataDir) {
 	});
 	// secure_delete blanks the pages, but the write-ahead log still holds their earlier copies.
 	const scrub = () => knex.raw('pragma wal_checkpoint(TRUNCATE)');
-	return { knex, location: filename, scrub, prepare: () => migrate(knex).then(scrub) };
+	return {
+		knex,
+		location: filename,
+		prepare: () => migrate(knex).then(scrub),
+		utf8Sql: (text) => `cast(${text} as blob)`,
+		scrub,
+	};
 }

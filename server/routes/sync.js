@@ -4,7 +4,7 @@ import { examSchema } from '../../schemas/Exam.js';
 import { tombstoneSchema } from '../../schemas/fields.js';
 import { profileSchema } from '../../schemas/Profile.js';
 import { parseOrRefuse, Refusal } from '../refusals.js';
-import { offerVersion, readPageAsJson } from '../store/records.js';
+import { offerVersion, readPage } from '../store/records.js';
 
 const SCHEMAS = { profiles: profileSchema, exams: examSchema };
 
@@ -29,7 +29,7 @@ export async function syncRoutes(app, context) {
 	}
 
 	app.get('/sync', async ({ signIn, query }, reply) => {
-		const page = await readPageAsJson(context, signIn, parseOrRefuse(pullSchema, query).since);
+		const page = await readPage(context, signIn, parseOrRefuse(pullSchema, query).since);
 		reply.type('application/json; charset=utf-8');
 		return page;
 	});

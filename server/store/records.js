@@ -13,20 +13,29 @@ export async function offerVersion(context, signIn, collection, offered) {
 	return kept;
 }
 
-/** A page of what was stored after `since`, as JSON text: records are not parsed to be sent. */
-export async function readPageAsJson({ database, limits }, { userId }, since) {
-	const rows = await database
-		.knex('records')
+const COLLECTIONS = ['profiles', 'exams', 'photos'];
+
+const joinedJsonOf = (collection) =>
+	`coalesce(string_agg(json, ',') filter (where collection = '${collection}'), '')`;
+
+/**
+ * A page of what was stored after `since`, as the bytes of its JSON. The database joins the
+ * records, because decoding and encoding them here would be most of a pull's work.
+ */
+export async function readPage({ database: { knex, utf8Sql }, limits }, { userId }, since) {
+	const records = knex('records')
 		.select('collection', 'json', 'stored_at')
 		.where({ user_id: userId })
 		.where('stored_at', '>', since)
 		.orderBy('stored_at')
-		.limit(limits.pageRecords + 1);
-	const more = rows.length > limits.pageRecords;
-	if (more) rows.pop();
+		.limit(limits.pageRecords);
+	const [page] = await knex
+		.select(COLLECTIONS.map((name) => knex.raw(`${utf8Sql(joinedJsonOf(name))} as ${name}`)))
+		.count({ size: '*' })
+		.max({ last: 'stored_at' })
+		.from(records.as('page'));
 
-	const lists = { profiles: [], exams: [], photos: [] };
-	for (const row of rows) lists[row.collection].push(row.json);
-	const members = Object.entries(lists).map(([name, list]) => `"${name}":[${list.join(',')}]`);
-	return `{${members.join(',')},"next":${rows.at(-1)?.stored_at ?? since},"more":${more}}`;
+	const lists = COLLECTIONS.flatMap((name) => [`"${name}":[`, page[name], '],']);
+	const paging = `"next":${page.last ?? since},"more":${Number(page.size) === limits.pageRecords}`;
+	return Buffer.concat(['{', ...lists, paging, '}'].map((part) => Buffer.from(part)));
 }

@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { buffer } from 'node:stream/consumers';
 
 import { aJpeg, someCredentials } from './samples.js';
 
 async function replyTo(outgoing) {
 	const [incoming] = await once(outgoing, 'response');
-	const bytes = await buffer(incoming);
+	const bytes = Buffer.concat(await incoming.toArray());
 	const isJson = incoming.headers['content-type']?.startsWith('application/json');
 	const body = isJson ? JSON.parse(bytes) : bytes;
 	return { status: incoming.statusCode, headers: incoming.headers, body };
