@@ -15,11 +15,22 @@ export default defineConfig({
 	timeout: 90000,
 	expect: { timeout: 10000 },
 	reporter: 'list',
-	use: { ...PHONE, baseURL, actionTimeout: 15000, screenshot: 'only-on-failure', launchOptions: { executablePath: findBrowser() } },
+	use: {
+		...PHONE,
+		baseURL,
+		actionTimeout: 15000,
+		screenshot: 'only-on-failure',
+		launchOptions: { executablePath: findBrowser() },
+	},
 	// The real server, serving the production build.
 	webServer: {
 		command: 'node server/cli.js',
 		url: baseURL,
-		env: { PORT: port, HOST: '127.0.0.1', DATABASE_URL: '', DATA_DIR: join(tmpdir(), `radiology-log-e2e-${process.pid}`) },
+		env: {
+			PORT: port,
+			HOST: '127.0.0.1',
+			DATABASE_URL: '',
+			DATA_DIR: join(tmpdir(), `radiology-log-e2e-${process.pid}`),
+		},
 	},
 });

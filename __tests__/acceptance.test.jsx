@@ -82,5 +82,7 @@ test('acceptance 7: repetition flag', async () => {
 	expect(await see(/This makes 3 exams/)).toBeOnTheScreen();
 	await saveToDetail();
 	await tap('Back');
-	expect(await labelled('Repeated exams')).toHaveTextContent(/Radiography, Thorax3 times in the last 12 months/);
+	expect(await labelled('Repeated exams')).toHaveTextContent(
+		/Radiography, Thorax3 times in the last 12 months/,
+	);
 });

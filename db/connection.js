@@ -57,9 +57,9 @@ export function createDatabase({ name = DATABASE_NAME, now = Date.now, newId = r
 		read: takeTurn,
 		write: (task) => takeTurn(() => inTransaction(sql, task)),
 		async close() {
- await lastTurn;
- await sql?.closeAsync();
- sql = undefined;
-},
+			await lastTurn;
+			await sql?.closeAsync();
+			sql = undefined;
+		},
 	};
 }

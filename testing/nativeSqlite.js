@@ -19,7 +19,8 @@ class NativeStatement {
 	}
 	getAllAsync = async () => this.rest.splice(0);
 	stepAsync = async () => this.rest.shift() ?? null;
-	getColumnNamesAsync = async () => (this.statement.reader ? this.statement.columns().map(({ name }) => name) : []);
+	getColumnNamesAsync = async () =>
+		this.statement.reader ? this.statement.columns().map(({ name }) => name) : [];
 	finalizeAsync = async () => {};
 }
 

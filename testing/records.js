@@ -12,7 +12,8 @@ export const databaseFile = () => join(phoneFolder(), 'SQLite', DATABASE_NAME);
 
 export const storePerson = (values) => saveProfile(database, samplePerson(values));
 
-export const storeExam = (person, values) => saveExam(database, sampleExam({ profileId: person.id, ...values }));
+export const storeExam = (person, values) =>
+	saveExam(database, sampleExam({ profileId: person.id, ...values }));
 
 export const selectAll = (query) => database.read((sql) => sql.getAllAsync(query));
 

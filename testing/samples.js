@@ -3,7 +3,13 @@ import { localDay, shiftDay } from '../lib/dates.js';
 
 export const daysAgo = (days) => shiftDay(localDay(), -days);
 
-export const samplePerson = (values) => ({ name: 'Lena', birthDate: '2015-03-04', sex: null, color: '#64B5FF', ...values });
+export const samplePerson = (values) => ({
+	name: 'Lena',
+	birthDate: '2015-03-04',
+	sex: null,
+	color: '#64B5FF',
+	...values,
+});
 
 export const sampleExam = (values) => ({
 	date: daysAgo(10),

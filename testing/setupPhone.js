@@ -8,10 +8,23 @@ import { removePhoneFolder } from './phoneFolder';
 
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./nativeSqlite'));
 jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
+// Its one warning is about an import of the picker library, for a mode that the app does not use.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-constants', () => ({ __esModule: true, ...jest.requireActual('expo-constants'), default: { expoConfig: require('../app.config').default } }));
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('expo-constants', () => ({
+	__esModule: true,
+	...jest.requireActual('expo-constants'),
+	default: { expoConfig: require('../app.config').default },
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+	require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// The app runs on real timers and real SQLite, so its updates come by themselves and not in act().
+beforeEach(() => {
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 afterEach(async () => {
 	cleanup();

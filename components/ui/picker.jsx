@@ -106,7 +106,7 @@ export function Picker({
 				}}
 				props={{
 					id,
- role: 'combobox',
+					role: 'combobox',
 					'aria-label': label,
 					'aria-expanded': open,
 					'aria-controls': open ? listId : undefined,

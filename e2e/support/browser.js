@@ -9,7 +9,9 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-s
 export const findBrowser = () =>
 	[
 		process.env.CHROMIUM_PATH,
-		...process.env.PATH.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name))),
+		...process.env.PATH.split(delimiter).flatMap((folder) =>
+			NAMES.map((name) => join(folder, name)),
+		),
 		'/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 		'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 		chromium.executablePath(),

@@ -37,7 +37,8 @@ export const databaseText = (page) => askWorker(page, 'serialize', { schemaName:
 
 const literal = (value) => (value === null ? 'NULL' : `'${String(value).replaceAll("'", "''")}'`);
 
-export const insertSql = (table, row) => `INSERT INTO ${table} (${Object.keys(row)}) VALUES (${Object.values(row).map(literal)});`;
+export const insertSql = (table, row) =>
+	`INSERT INTO ${table} (${Object.keys(row)}) VALUES (${Object.values(row).map(literal)});`;
 
 function stamps() {
 	const now = new Date().toISOString();
