@@ -47,6 +47,7 @@ export default defineConfig([
 	{ ignores: ['dist', 'dist-phones', '.expo', 'ios', 'android', 'test-results'] },
 	expo,
 	{
+		languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
 		settings: {
 			'import/resolver': { typescript: { project: './jsconfig.json' } },
 			// Libraries ship Flow, JSX and TypeScript that the import rules cannot parse.

@@ -13,7 +13,7 @@ async function open(name) {
 		await claimDatabase();
 		sql = await openDatabaseAsync(name);
 		// With the default rollback journal, deleted text is overwritten and no log keeps a copy.
-		await sql.execAsync('PRAGMA secure_delete = ON');
+		await sql.execAsync('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY');
 		await migrate(sql);
 		return sql;
 	} catch (cause) {
@@ -56,6 +56,13 @@ export function createDatabase({ name = DATABASE_NAME, now = Date.now, newId = r
 		newId,
 		read: takeTurn,
 		write: (task) => takeTurn(() => inTransaction(sql, task)),
+		/** A write that deletes. Even secure_delete misses copies of rows that once moved page. */
+		erase: (task) =>
+			takeTurn(async () => {
+				const result = await inTransaction(sql, task);
+				await sql.execAsync('VACUUM');
+				return result;
+			}),
 		async close() {
 			await lastTurn;
 			await sql?.closeAsync();

@@ -33,14 +33,14 @@ export const erasePhoto = (database, id) =>
 	database.write((sql) => buryPhotos(sql, database.now(), 'id = ?', id));
 
 export const eraseExam = (database, id) =>
-	database.write(async (sql) => {
+	database.erase(async (sql) => {
 		const files = await buryPhotos(sql, database.now(), examsWith('id'), id);
 		await buryRecords(sql, database.now(), 'exams', 'id', id);
 		return files;
 	});
 
 export const eraseProfile = (database, id) =>
-	database.write(async (sql) => {
+	database.erase(async (sql) => {
 		const files = await buryPhotos(sql, database.now(), examsWith('profileId'), id);
 		await buryRecords(sql, database.now(), 'exams', 'profileId', id);
 		await buryRecords(sql, database.now(), 'profiles', 'id', id);

@@ -1,5 +1,6 @@
 // Only what needs a device is replaced. Each test starts as a fresh install.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanup } from '@testing-library/react-native';
 
 import { database } from '@/db/database';
@@ -20,6 +21,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 	require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// The query cache's five-minute clean-ups would otherwise keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+	setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+	clearTimeout,
+	setInterval,
+	clearInterval,
+});
 
 // The app runs on real timers and real SQLite, so its updates come by themselves and not in act().
 beforeEach(() => {

@@ -106,7 +106,8 @@ export function Picker({
 				}}
 				props={{
 					id,
-					role: 'combobox',
+					// The library's TouchableOpacity drops `role` on phones.
+					accessibilityRole: 'combobox',
 					'aria-label': label,
 					'aria-expanded': open,
 					'aria-controls': open ? listId : undefined,
