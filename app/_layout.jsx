@@ -27,6 +27,8 @@ const SHEETS = [
 	'person/[id]/new-exam',
 	'exam/[id]/edit',
 	'exam/[id]/again',
+	'person/[id]/share',
+	'sign-in',
 ];
 
 // A link straight to a person or an exam still has the tabs behind it.

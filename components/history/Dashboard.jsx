@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { AddButton } from '@/components/ui/add-button';
 import { Button, IconButton } from '@/components/ui/button';
-import { AddIcon, EditIcon, HistoryIcon } from '@/components/ui/icons';
+import { AddIcon, EditIcon, HistoryIcon, ShareIcon } from '@/components/ui/icons';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { useExamList, useSeries } from '@/hooks/useHistory';
@@ -51,13 +51,14 @@ export default function Dashboard({ profile }) {
 	const series = useSeries(profile.id);
 	const everyExam = useExamList(profile.id, NO_FILTERS);
 
+	const open = (sheet) => router.navigate(`/person/${profile.id}/${sheet}`);
 	const actions = (
-		<IconButton
-			label="Edit person"
-			icon={EditIcon}
-			size={22}
-			onPress={() => router.navigate(`/person/${profile.id}/edit`)}
-		/>
+		<>
+			{series.data?.length > 0 ? (
+				<IconButton label="Share" icon={ShareIcon} size={22} onPress={() => open('share')} />
+			) : null}
+			<IconButton label="Edit person" icon={EditIcon} size={22} onPress={() => open('edit')} />
+		</>
 	);
 	return (
 		<Screen title={profile.name} backTo="/" actions={actions}>

@@ -47,6 +47,7 @@ export default function YearBars({ bars, columnWidth, height }) {
 				yAxisLabelWidth={0}
 				yAxisThickness={0}
 				xAxisColor={COLORS.border}
+				animationDuration={0}
 				hideYAxisText
 				hideRules
 				disablePress

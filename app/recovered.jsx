@@ -1,0 +1,3 @@
+import { lateView } from '@/components/lateView';
+
+export default lateView('Recovered');
