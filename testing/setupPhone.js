@@ -9,6 +9,9 @@ import { removePhoneFolder } from './phoneFolder';
 
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./nativeSqlite'));
 jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
+jest.mock('../node_modules/expo-file-system/src/ExpoFileSystem', () =>
+	require('./nativeFileSystem'),
+);
 // Its one warning is about an import of the picker library, for a mode that the app does not use.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
