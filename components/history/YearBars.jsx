@@ -5,20 +5,13 @@ import { COLORS } from '@/constants/theme';
 
 const BAR_WIDTH = 26;
 
-// Solid against outlined, so that the two parts differ by more than colour.
-export const BAR_LOOKS = {
-	calculated: { color: COLORS.primary, borderColor: COLORS.primary, borderWidth: 1.5 },
-	estimated: {
-		color: COLORS['primary-wash'],
-		borderColor: COLORS['primary-soft'],
-		borderWidth: 1.5,
-	},
-};
+// Dark against pale, so that the two parts differ by more than hue.
+export const BAR_COLORS = { calculated: COLORS['primary-fill'], estimated: COLORS['primary-soft'] };
 
 function stacksOf({ calculatedHeight, estimatedHeight }) {
 	const parts = [
-		{ value: calculatedHeight, ...BAR_LOOKS.calculated },
-		{ value: estimatedHeight, ...BAR_LOOKS.estimated },
+		{ value: calculatedHeight, color: BAR_COLORS.calculated },
+		{ value: estimatedHeight, color: BAR_COLORS.estimated },
 	].filter(({ value }) => value > 0);
 	return parts.length > 0 ? parts : [{ value: 0, color: 'transparent' }];
 }

@@ -13,7 +13,7 @@ import { countOf } from '@/lib/text';
 import { describeTotal, formatUnits } from '@/lib/totals';
 import { chartPage } from '@/lib/yearChart';
 
-import YearBars, { BAR_LOOKS } from './YearBars';
+import YearBars, { BAR_COLORS } from './YearBars';
 
 const HEIGHT = 110;
 const LEAST_COLUMN_WIDTH = 52;
@@ -46,9 +46,9 @@ function YearColumn({ bar, labelHeight, onPress }) {
 function Legend() {
 	return (
 		<View className="flex-row flex-wrap justify-center gap-x-4">
-			{Object.entries(BAR_LOOKS).map(([label, { color, ...border }]) => (
+			{Object.entries(BAR_COLORS).map(([label, color]) => (
 				<View key={label} className="flex-row items-center gap-1.5">
-					<View className="h-3 w-3" style={{ backgroundColor: color, ...border }} />
+					<View className="h-3 w-3" style={{ backgroundColor: color }} />
 					<Text variant="secondary">{label}</Text>
 				</View>
 			))}
