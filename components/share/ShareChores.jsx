@@ -1,3 +1,14 @@
+import { useEffect } from 'react';
+
+import { showToast } from '@/components/ui/toast';
+import { removeArchives } from '@/device/archives';
+
+/** Clears the archives of earlier launches, which their receivers have long finished reading. */
 export default function ShareChores() {
+	useEffect(() => {
+		removeArchives().catch((error) =>
+			showToast(`Earlier shared archives could not be cleared. ${error.message}`),
+		);
+	}, []);
 	return null;
 }

@@ -1,0 +1,63 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+
+import { database } from '@/db/database';
+import { listExamDays, readSharedExams } from '@/db/share';
+import { handOverArchive, writeArchive } from '@/device/archives';
+import { photoStore } from '@/device/photoStore';
+import { planArchive } from '@/lib/archive';
+import { formatDay } from '@/lib/dates';
+import { examTitle } from '@/lib/examLabels';
+
+import { recordKey } from './useRecords';
+
+export const useExamDays = (profileId) =>
+	useQuery({
+		queryKey: recordKey('examDays', profileId),
+		queryFn: () => listExamDays(database, profileId),
+		structuralSharing: false,
+	});
+
+async function requirePhotoFiles(photos) {
+	const present = await Promise.all(photos.map(({ path }) => photoStore.has(path)));
+	const missing = photos[present.indexOf(false)];
+	if (!missing) return;
+	throw new Error(
+		`A photo is missing from this device (${examTitle(missing.exam)}, ${formatDay(missing.exam.date)}). Delete it from that exam, or turn off Include photos.`,
+	);
+}
+
+/**
+ * `share` builds an archive and hands it over. `percent` is null except while it builds. Leaving
+ * the screen stops the build, so that no share sheet opens over another screen.
+ */
+export function useShare(profile, today) {
+	const [percent, setPercent] = useState(null);
+	const build = useRef(null);
+	useEffect(() => () => build.current?.abort(), []);
+
+	async function buildArchive({ includePhotos, ...range }) {
+		build.current = new AbortController();
+		const watcher = {
+			signal: build.current.signal,
+			onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+		};
+		setPercent(0);
+		try {
+			const records = await readSharedExams(database, profile.id, range);
+			const plan = planArchive({ ...records, profile, range, includePhotos, today });
+			await requirePhotoFiles(plan.photos);
+			return { name: plan.name, uri: await writeArchive(plan, watcher) };
+		} finally {
+			setPercent(null);
+		}
+	}
+
+	async function share(choices) {
+		const { uri, name } = await buildArchive(choices);
+		await handOverArchive(uri, name);
+		return name;
+	}
+
+	return { share, percent };
+}
