@@ -82,10 +82,10 @@ export function summaryOpening({ profile, range, partial, exams, includePhotos, 
 
 function doseLine(exam, birthDate) {
 	const entered = formatDoseInput(exam);
-	const source = `${DOSE_SOURCE_LABELS[exam.doseSource]}${entered ? ` from ${entered}` : ''}`;
 	// An effective dose comes from the report, so the app has applied no factor to it.
 	const adult = exam.doseMode !== 'EFFECTIVE' && isChildhoodDose(birthDate, exam);
-	return `  Dose: ${formatExamDose(exam)}, ${source}${adult ? ' (adult factors)' : ''}`;
+	const source = `${DOSE_SOURCE_LABELS[exam.doseSource]}${adult ? ' with adult factors' : ''}`;
+	return `  Dose: ${formatExamDose(exam)}, ${source}${entered ? ` (entered as ${entered})` : ''}`;
 }
 
 export const summaryExams = (exams, { birthDate }) =>

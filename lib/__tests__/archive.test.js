@@ -49,7 +49,7 @@ describe('summary.txt', () => {
 			'1 May 2024: CT scan, Abdomen',
 			'  Facility: Clinic',
 			'  Reason: Pain',
-			'  Dose: 7.50 mSv, calculated from DLP 500 mGy·cm',
+			'  Dose: 7.50 mSv, calculated (entered as DLP 500 mGy·cm)',
 			'  Notes: Clear',
 			'  Photo: photos/2024-05-01_CT_abdomen_01.jpg',
 			'  Dose: about 2.00 mSv, estimated',
@@ -85,7 +85,7 @@ describe('summary.txt', () => {
 	])('notes adult factors for %s: born %s, %i', (_, birthDate, times) => {
 		const { summary } = archiveOf([DLP], { profile: { ...adult, birthDate } });
 		expect(summary.split(ADULT_FACTORS_NOTE)).toHaveLength(times + 1);
-		expect(summary.split('mGy·cm (adult factors)')).toHaveLength(times + 1);
+		expect(summary.split('calculated with adult factors')).toHaveLength(times + 1);
 	});
 
 	test.each(['\n', '\r\n', '\r', '\n\n', '\v', '\f', '\u0085', '\u2028', '\u2029'])(

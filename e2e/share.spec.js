@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+
+import AxeBuilder from '@axe-core/playwright';
+
+import { openArchive } from '../testing/openArchive.js';
+import { storeHistory } from './support/database.js';
+import { expect, test } from './support/test.js';
+
+const EXAMS = [
+	{ date: '2021-03-04', reason: 'Cough', notes: '=1+1\n"Clear", no change' },
+	{ date: '2022-05-06', type: 'CT', doseMode: 'DLP', doseInput: '500', facility: 'Hôpital' },
+];
+
+async function download(app, press = () => app.tap('Share archive')) {
+	const [file] = await Promise.all([app.page.waitForEvent('download'), press()]);
+	await expect(app.text(`Look for ${file.suggestedFilename()} in your downloads.`)).toBeVisible();
+	return openArchive(readFileSync(await file.path()));
+}
+
+const violationsOn = async (page) => (await new AxeBuilder({ page }).analyze()).violations;
+
+test('works offline, and a double tap makes one archive', async ({ app, page, context }) => {
+	await app.startWith({}, EXAMS);
+	await context.setOffline(true);
+	const downloads = [];
+	page.on('download', (file) => downloads.push(file));
+	await app.tap('Share');
+	const { rows } = await download(app, () => app.button('Share archive').dblclick({ delay: 80 }));
+	expect(rows).toHaveLength(2);
+	expect(downloads).toHaveLength(1);
+});
+
+test('shares nothing of another person or from outside the range', async ({ app, page }) => {
+	await app.startWith({}, EXAMS);
+	await storeHistory(page, { name: 'Max' }, [{ date: '2022-05-06', reason: 'Asthma' }]);
+	await app.tap('Share');
+	await app.fill('From', '5 Mar 2021');
+	await expect(app.text('These dates leave out 1 exam.')).toBeVisible();
+	const { rows, summary, csv } = await download(app);
+	expect(rows).toMatchObject([{ date: '2022-05-06' }]);
+	expect(summary + csv).not.toMatch(/Cough|Asthma|Max/);
+	expect(summary).toContain('Lifetime: not given');
+});
+
+test('explains a reversed or empty range, with no axe-core violation', async ({ app, page }) => {
+	await app.startWith({}, EXAMS);
+	await app.tap('Share');
+	await expect(app.textbox('From')).toHaveValue('4 Mar 2021');
+	expect(await violationsOn(page)).toEqual([]);
+
+	await app.fill('To', '3 Mar 2021');
+	await app.tap('Share archive');
+	await expect(app.alert('From is after To')).toBeVisible();
+	expect(await violationsOn(page)).toEqual([]);
+
+	await app.fill('From', '1 Jan 2021');
+	await expect(app.alert('There are no exams between these dates')).toBeVisible();
+
+	await app.fill('To', '4 Mar 2021');
+	expect((await download(app)).rows).toMatchObject([{ date: '2021-03-04' }]);
+	await expect(page.getByRole('alert')).toHaveCount(0);
+});
