@@ -1,11 +1,19 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+	keepPreviousData,
+	useInfiniteQuery,
+	useQuery,
+	useQueryClient,
+} from '@tanstack/react-query';
 
 import { database } from '@/db/database';
 import { listExams, listSeries } from '@/db/history';
+import { NO_FILTERS } from '@/lib/examFilters';
 
+import { profileQuery } from './useProfiles';
 import { recordKey } from './useRecords';
 
-const FIRST_PAGE = { offset: 0, limit: 30 };
+// One screenful, so that a filter's answer is drawn before the rows below it.
+const FIRST_PAGE = { offset: 0, limit: 5 };
 
 const seriesQuery = (profileId) => ({
 	queryKey: recordKey('series', profileId),
@@ -37,3 +45,14 @@ export const useExamList = (profileId, filters) =>
 		select: joinPages,
 		placeholderData: keepPreviousData,
 	});
+
+/** Reads what a dashboard starts with, so that it opens whole. The dashboard shows any failure. */
+export function usePreloadHistory() {
+	const queryClient = useQueryClient();
+	return (profileId) =>
+		Promise.all([
+			queryClient.prefetchQuery(profileQuery(profileId)),
+			queryClient.prefetchQuery(seriesQuery(profileId)),
+			queryClient.prefetchInfiniteQuery(examListQuery(profileId, NO_FILTERS)),
+		]);
+}

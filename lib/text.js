@@ -21,6 +21,7 @@ export const foldText = (text) =>
 
 export const searchWords = (text) => foldText(text).split(/\s+/).filter(Boolean);
 
+export const withThousands = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** "1 exam", "1,200 exams" */
-export const countOf = (count, noun) =>
-	`${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+export const countOf = (count, noun) => `${withThousands(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -8,36 +9,33 @@ import { SearchBox } from '@/components/ui/search-box';
 import { Heading, Text } from '@/components/ui/text';
 import { TYPE_LABELS, ZONE_LABELS } from '@/constants/exams';
 import { isFiltered, NO_FILTERS } from '@/lib/examFilters';
-import { countOf } from '@/lib/text';
+import { countOf, withThousands } from '@/lib/text';
 
-const PICKERS = [
-	{
-		name: 'type',
-		label: 'Filter by type',
-		noneLabel: 'All types',
-		options: optionsOf(TYPE_LABELS),
-	},
-	{
-		name: 'zone',
-		label: 'Filter by zone',
-		noneLabel: 'All zones',
-		options: optionsOf(ZONE_LABELS),
-	},
-];
+const PICKERS = {
+	type: { label: 'Filter by type', noneLabel: 'All types', options: optionsOf(TYPE_LABELS) },
+	zone: { label: 'Filter by zone', noneLabel: 'All zones', options: optionsOf(ZONE_LABELS) },
+};
+
+// Memoised, as a picker is slow to draw and most changes to the list leave it as it is.
+const FilterPicker = memo(function FilterPicker({ name, value, onChange }) {
+	return (
+		<View className="max-w-full grow basis-[10rem]">
+			<Picker {...PICKERS[name]} value={value} onChange={(next) => onChange({ [name]: next })} />
+		</View>
+	);
+});
 
 /** The head of the exam list. `onChange` gets the filters that changed. */
 export default function ExamFilters({ filters, onChange, onSearchFocus, count, total }) {
-	const filtered = isFiltered(filters);
 	return (
 		<View className="gap-2 px-4">
-			<View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
-				<View className="flex-row flex-wrap items-baseline gap-x-2">
-					<Heading variant="header">Exams</Heading>
-					<Text role="status" aria-live="polite" variant="secondary">
-						{filtered ? `${count} of ${countOf(total, 'exam')}` : countOf(total, 'exam')}
-					</Text>
-				</View>
-				{filtered ? (
+			<View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
+				<Heading variant="header">Exams</Heading>
+				<Text role="status" aria-live="polite" variant="secondary" className="grow">
+					{count < total ? `${withThousands(count)} of ` : ''}
+					{countOf(total, 'exam')}
+				</Text>
+				{isFiltered(filters) ? (
 					<Button label="Clear filters" variant="plain" onPress={() => onChange(NO_FILTERS)} />
 				) : null}
 			</View>
@@ -49,15 +47,8 @@ export default function ExamFilters({ filters, onChange, onSearchFocus, count, t
 				onChangeText={(search) => onChange({ search })}
 			/>
 			<View className="flex-row flex-wrap gap-2">
-				{PICKERS.map(({ name, ...picker }) => (
-					<View key={name} className="max-w-full grow basis-[10rem]">
-						<Picker
-							{...picker}
-							value={filters[name]}
-							onChange={(value) => onChange({ [name]: value })}
-						/>
-					</View>
-				))}
+				<FilterPicker name="type" value={filters.type} onChange={onChange} />
+				<FilterPicker name="zone" value={filters.zone} onChange={onChange} />
 			</View>
 			{filters.period ? (
 				<ChipRow>

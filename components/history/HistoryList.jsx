@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,29 +8,76 @@ import { ReadFailure } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useExamList } from '@/hooks/useHistory';
 import { yearOf } from '@/lib/dates';
-import { isFiltered, NO_FILTERS } from '@/lib/examFilters';
+import { NO_FILTERS } from '@/lib/examFilters';
 import { isRepeated } from '@/lib/repetition';
 
 import ExamFilters from './ExamFilters';
 import ExamRow from './ExamRow';
 import Overview from './Overview';
 
+const keyOf = ({ exam }) => exam.id;
+
+const rowsOf = (exams = [], repeats) =>
+	exams.map((exam, index) => ({
+		exam,
+		repeated: isRepeated(exam, repeats),
+		startsYear: index === 0 || yearOf(exam.date) !== yearOf(exams[index - 1].date),
+	}));
+
+// The list's own onEndReached stays silent when two results happen to be equally tall.
+function WhenDrawn({ action }) {
+	useEffect(() => {
+		action();
+	}, [action]);
+	return null;
+}
+
+function ListEnd({ error, count, onRetry }) {
+	if (error) return <ReadFailure error={error} onRetry={onRetry} />;
+	return count === 0 ? (
+		<Text className="p-6 text-center text-muted">No exam matches. Try fewer filters.</Text>
+	) : null;
+}
+
 /** The overview, the filters and the exams, as one list that draws only the rows near the screen. */
 export default function HistoryList({ profileId, ...overview }) {
-	const [filters, setFilters] = useState(NO_FILTERS);
-	const matches = useExamList(profileId, filters);
-	const { exams = [], count } = matches.data ?? {};
 	const { repeats, lifetime } = overview.summary;
+	const [filters, setFilters] = useState(NO_FILTERS);
+	const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useExamList(
+		profileId,
+		filters,
+	);
+	const rows = useMemo(() => rowsOf(data?.exams, repeats), [data, repeats]);
+	const lastBeforeMore = hasNextPage && !isFetching && !error ? rows.length - 1 : -1;
+	const renderRow = useCallback(
+		({ item, index }) => (
+			<>
+				<ExamRow {...item} />
+				{index === lastBeforeMore ? <WhenDrawn action={fetchNextPage} /> : null}
+			</>
+		),
+		[lastBeforeMore, fetchNextPage],
+	);
 
 	const list = useRef(null);
-	const [overviewHeight, setOverviewHeight] = useState(0);
+	const filtersTop = useRef(0);
+	const [leastHeight, setLeastHeight] = useState(0);
 	const { height: screenHeight } = useWindowDimensions();
 	const { bottom } = useSafeAreaInsets();
 
+	function measureOverview({ nativeEvent: { layout } }) {
+		// A screen behind another has no height on the web, and must keep its scroll position.
+		if (layout.height === 0) return;
+		filtersTop.current = layout.height;
+		// Room for the filters to stay at the top, however few exams match.
+		setLeastHeight(layout.height + screenHeight);
+	}
+
 	const showList = useCallback(
-		() => list.current.scrollToOffset({ offset: overviewHeight }),
-		[overviewHeight],
+		() => list.current.scrollToOffset({ offset: filtersTop.current }),
+		[],
 	);
+	const change = useCallback((changed) => setFilters((before) => ({ ...before, ...changed })), []);
 	const listOnly = useCallback(
 		(only) => {
 			setFilters({ ...NO_FILTERS, ...only });
@@ -39,26 +86,16 @@ export default function HistoryList({ profileId, ...overview }) {
 		[showList],
 	);
 
-	const rows = useMemo(
-		() =>
-			exams.map((exam, index) => ({
-				exam,
-				repeated: isRepeated(exam, repeats),
-				startsYear: index === 0 || yearOf(exam.date) !== yearOf(exams[index - 1].date),
-			})),
-		[exams, repeats],
-	);
-
 	const header = (
 		<>
-			<View onLayout={({ nativeEvent }) => setOverviewHeight(nativeEvent.layout.height)}>
+			<View onLayout={measureOverview}>
 				<Overview {...overview} onFilter={listOnly} />
 			</View>
 			<ExamFilters
 				filters={filters}
-				onChange={(changed) => setFilters({ ...filters, ...changed })}
+				onChange={change}
 				onSearchFocus={showList}
-				count={count}
+				count={data?.count}
 				total={lifetime.count}
 			/>
 		</>
@@ -68,23 +105,18 @@ export default function HistoryList({ profileId, ...overview }) {
 		<FlatList
 			ref={list}
 			data={rows}
-			keyExtractor={({ exam }) => exam.id}
-			renderItem={({ item }) => <ExamRow {...item} />}
+			keyExtractor={keyOf}
+			renderItem={renderRow}
+			strictMode
 			ListHeaderComponent={header}
-			ListFooterComponent={
-				matches.isError ? (
-					<ReadFailure error={matches.error} onRetry={matches.refetch} />
-				) : count === 0 && isFiltered(filters) ? (
-					<Text className="p-6 text-center text-muted">No exam matches. Try fewer filters.</Text>
-				) : null
-			}
-			onEndReached={() => matches.hasNextPage && !matches.isFetching && matches.fetchNextPage()}
-			initialNumToRender={2}
+			ListFooterComponent={<ListEnd error={error} count={data?.count} onRetry={refetch} />}
+			initialNumToRender={1}
 			maxToRenderPerBatch={5}
 			windowSize={5}
-			// Room for the filters to stay at the top, however few exams match.
+			// On Android this would drop the focus of the search box when the list changes under it.
+			removeClippedSubviews={false}
 			contentContainerStyle={{
-				minHeight: overviewHeight + screenHeight,
+				minHeight: leastHeight,
 				paddingBottom: ADD_BUTTON_CLEARANCE + bottom,
 			}}
 			{...KEYBOARD_SCROLL_PROPS}

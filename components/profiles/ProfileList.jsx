@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { AddIcon, PeopleIcon } from '@/components/ui/icons';
 import { ScrollBody } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
+import { usePreloadHistory } from '@/hooks/useHistory';
 import { useToday } from '@/hooks/useToday';
 import { isChildOn } from '@/lib/age';
 
@@ -16,6 +17,12 @@ const addPerson = () => router.navigate('/person/new');
 
 export default function ProfileList({ profiles }) {
 	const today = useToday();
+	const preloadHistory = usePreloadHistory();
+
+	async function openHistory({ id }) {
+		await preloadHistory(id);
+		router.navigate(`/person/${id}`);
+	}
 
 	if (profiles.length === 0) {
 		return (
@@ -40,7 +47,7 @@ export default function ProfileList({ profiles }) {
 							key={profile.id}
 							profile={profile}
 							today={today}
-							onPress={() => router.navigate(`/person/${profile.id}`)}
+							onPress={() => openHistory(profile)}
 						/>
 					))}
 				</View>
