@@ -13,6 +13,12 @@ function deleteIfThere(entry) {
 	if (entry.exists) entry.delete();
 }
 
+/** Android makes one system call, and reports no error if a full disk cuts it short. */
+export function writeWhole(file, bytes) {
+	file.write(bytes);
+	if (file.size !== bytes.length) throw new Error('No space left on device');
+}
+
 async function removeCachedCopies() {
 	for (const name of CACHE_FOLDERS) deleteIfThere(new Directory(Paths.cache, name));
 }
@@ -26,6 +32,12 @@ export const photoStore = {
 	/** Valid only until the app is updated, so never stored. */
 	fileUri: (path) => fileAt(path).uri,
 
+	/** What an image view can show, or null if the file is missing. */
+	async displayUri(path) {
+		const file = fileAt(path);
+		return file.exists ? file.uri : null;
+	},
+
 	has: async (path) => fileAt(path).exists,
 
 	readBytes: async (path) => fileAt(path).bytes(),
@@ -34,9 +46,7 @@ export const photoStore = {
 		folder().create({ idempotent: true });
 		const unfinished = fileAt(`${path}.part`);
 		try {
-			unfinished.write(bytes);
-			// Android makes one system call, and reports no error if a full disk cuts it short.
-			if (unfinished.size !== bytes.length) throw new Error('No space left on device');
+			writeWhole(unfinished, bytes);
 			await unfinished.move(fileAt(path), { overwrite: true });
 		} catch (error) {
 			deleteIfThere(unfinished);

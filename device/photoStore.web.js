@@ -18,9 +18,30 @@ const fileAt = async (path) => (await (await folder()).getFileHandle(nameOf(path
 // A browser makes the file empty and fills it in one step on close(), so empty means unfinished.
 const has = async (path) => (await unlessMissing(fileAt(path)))?.size > 0;
 
+// A blob stays in memory until its address is revoked.
+const storedUris = new Map();
+const cachedUris = [];
+
+function revokeStored(path) {
+	URL.revokeObjectURL(storedUris.get(path));
+	storedUris.delete(path);
+}
+
+/** An address for a photo that is not stored yet. It lasts until `removeCachedCopies`. */
+export function cachedUri(blob) {
+	cachedUris.push(URL.createObjectURL(blob));
+	return cachedUris.at(-1);
+}
+
+async function removeCachedCopies() {
+	for (const uri of cachedUris.splice(0)) URL.revokeObjectURL(uri);
+}
+
 async function remove(paths) {
-	const photos = await folder();
-	for (const path of paths) await unlessMissing(photos.removeEntry(nameOf(path)));
+	for (const path of paths) {
+		await unlessMissing((await folder()).removeEntry(nameOf(path)));
+		revokeStored(path);
+	}
 }
 
 async function list() {
@@ -36,9 +57,15 @@ export const photoStore = {
 	has,
 	remove,
 	list,
+	removeCachedCopies,
 
-	/** In a browser, a picked photo is only ever in memory. */
-	async removeCachedCopies() {},
+	/** What an image view can show, or null if the file is missing. */
+	async displayUri(path) {
+		const file = await unlessMissing(fileAt(path));
+		if (!file?.size) return null;
+		if (!storedUris.has(path)) storedUris.set(path, URL.createObjectURL(file));
+		return storedUris.get(path);
+	},
 
 	readBytes: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
 
@@ -50,7 +77,11 @@ export const photoStore = {
 			if (!(await has(path))) await remove([path]);
 			throw error;
 		}
+		revokeStored(path);
 	},
 
-	removeAll: async () => remove(await list()),
+	async removeAll() {
+		await remove(await list());
+		await removeCachedCopies();
+	},
 };

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { database } from '@/db/database';
 import { eraseExam } from '@/db/deletion';
 import { findExam, findNeighbours, listFacilities, saveExam } from '@/db/exams';
+import { photoStore } from '@/device/photoStore';
 
 import { recordKey, useRecordWrite } from './useRecords';
 
@@ -23,4 +24,5 @@ export const useFacilities = () =>
 
 export const useSaveExam = () => useRecordWrite((values) => saveExam(database, values), examKey);
 
-export const useEraseExam = () => useRecordWrite((id) => eraseExam(database, id));
+export const useEraseExam = () =>
+	useRecordWrite((id) => eraseExam(database, id).then(photoStore.remove));

@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { database } from '@/db/database';
 import { eraseProfile } from '@/db/deletion';
 import { findProfile, listProfiles, saveProfile } from '@/db/profiles';
+import { photoStore } from '@/device/photoStore';
 
 import { recordKey, useRecordWrite } from './useRecords';
 import { useToday } from './useToday';
@@ -29,4 +30,5 @@ export const useProfile = (id) => useQuery(profileQuery(id));
 export const useSaveProfile = () =>
 	useRecordWrite((values) => saveProfile(database, values), profileKey);
 
-export const useEraseProfile = () => useRecordWrite((id) => eraseProfile(database, id));
+export const useEraseProfile = () =>
+	useRecordWrite((id) => eraseProfile(database, id).then(photoStore.remove));

@@ -113,6 +113,14 @@ class FileSystemDirectory extends Entry {
 	}
 }
 
+/** Writes a file where a native library would, and returns its URI. */
+export function writeToCache(folder, name, bytes) {
+	const path = join(phoneFolder(), 'cache', folder, name);
+	fs.mkdirSync(join(path, '..'), { recursive: true });
+	native(() => disk.write(path, bytes, 'w'));
+	return uriOf(path);
+}
+
 function appFolder(name) {
 	const path = join(phoneFolder(), name);
 	fs.mkdirSync(path, { recursive: true });

@@ -5,12 +5,19 @@ import { cleanup } from '@testing-library/react-native';
 
 import { database } from '@/db/database';
 
+import { resetPicker } from './nativeImagePicker';
 import { removePhoneFolder } from './phoneFolder';
 
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./nativeSqlite'));
 jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 jest.mock('../node_modules/expo-file-system/src/ExpoFileSystem', () =>
 	require('./nativeFileSystem'),
+);
+jest.mock('../node_modules/expo-image-picker/src/ExponentImagePicker', () =>
+	require('./nativeImagePicker'),
+);
+jest.mock('../node_modules/expo-image-manipulator/src/NativeImageManipulatorModule', () =>
+	require('./nativeImageManipulator'),
 );
 // Its one warning is about an import of the picker library, for a mode that the app does not use.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
@@ -43,5 +50,6 @@ afterEach(async () => {
 	jest.useRealTimers();
 	await database.close();
 	await AsyncStorage.clear();
+	resetPicker();
 	removePhoneFolder();
 });

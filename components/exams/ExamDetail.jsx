@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import PhotoGallery from '@/components/photos/PhotoGallery';
 import { Button, IconButton } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/delete-button';
 import { AgainIcon, EditIcon } from '@/components/ui/icons';
@@ -69,6 +70,7 @@ export default function ExamDetail({ exam, profile }) {
 					<Text className="text-sm">{doseWorking(exam)}</Text>
 					<BenefitNote adultFactors={isChildhoodDose(profile.birthDate, exam)} />
 				</Panel>
+				<PhotoGallery key={exam.id} examId={exam.id} />
 				<Panel title="Details">
 					<Fact label="Facility">{exam.facility}</Fact>
 					<Fact label="Reason">{exam.reason}</Fact>
