@@ -4,6 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { openArchive } from '../testing/openArchive.js';
 import { storeHistory } from './support/database.js';
+import { addPhoto } from './support/photos.js';
 import { expect, test } from './support/test.js';
 
 const EXAMS = [
@@ -18,6 +19,28 @@ async function download(app, press = () => app.tap('Share archive')) {
 }
 
 const violationsOn = async (page) => (await new AxeBuilder({ page }).analyze()).violations;
+
+test('acceptance 9: share with photos', async ({ app }) => {
+	await app.startWith({}, EXAMS);
+	await app.tap(/^CT scan, Thorax/);
+	await addPhoto(app);
+	await app.tap('Back');
+	await app.tap('Share');
+	await expect(app.control('switch', 'Include photos')).toBeChecked();
+	await expect(app.text('2 exams and 1 photo will be shared.')).toBeVisible();
+
+	const { names, files, rows, csv, summary } = await download(app);
+	const jpeg = 'photos/2022-05-06_CT_thorax_01.jpg';
+	expect(names).toEqual(['exams.csv', jpeg, 'summary.txt']);
+	expect(Buffer.from(files[jpeg]).toString('hex')).toMatch(/^ffd8ff.+ffd9$/);
+	expect(csv[0]).toBe('\ufeff');
+	expect(rows).toMatchObject([
+		{ date: '2022-05-06', facility: 'Hôpital', dose_msv: '7.0000', photos: jpeg },
+		{ date: '2021-03-04', notes: `'${EXAMS[0].notes}`, dose_msv: '0.1000', photos: '' },
+	]);
+	expect(summary).toContain('Lifetime (all recorded exams): about 7.10 mSv (0.10 mSv estimated)');
+	expect(summary).toContain(`Photo: ${jpeg}`);
+});
 
 test('works offline, and a double tap makes one archive', async ({ app, page, context }) => {
 	await app.startWith({}, EXAMS);
