@@ -1,3 +1,4 @@
+import '@/device/browserExits';
 import '@/global.css';
 
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';

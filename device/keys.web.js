@@ -1,6 +1,6 @@
 /** Props that let Space press a control that is not a button, as its role promises. */
 export const pressOnSpace = (onPress) => ({
-	onKeyDown(event) {
+	onKeyDownCapture(event) {
 		if (event.key !== ' ') return;
 		event.preventDefault();
 		onPress(event);

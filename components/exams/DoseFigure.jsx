@@ -4,11 +4,11 @@ import { Text } from '@/components/ui/text';
 import { needsAbout } from '@/lib/totals';
 
 /** A formatted dose, with a quiet "about" before it when it is or includes an estimate. */
-export default function DoseFigure({ figure, estimated, variant = 'title', className }) {
+export default function DoseFigure({ figure, estimated, variant = 'title' }) {
 	return (
 		<View className="max-w-full flex-row flex-wrap items-baseline gap-x-1">
 			{needsAbout(figure, estimated) ? <Text variant="secondary">about</Text> : null}
-			<Text variant={variant} className={['max-w-full', className]}>
+			<Text variant={variant} className="max-w-full">
 				{figure}
 			</Text>
 		</View>

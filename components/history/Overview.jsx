@@ -3,29 +3,36 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import BenefitNote from '@/components/exams/BenefitNote';
+import DoseFigure from '@/components/exams/DoseFigure';
 import TypeIcon from '@/components/exams/TypeIcon';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Text } from '@/components/ui/text';
+import { classNames } from '@/lib/classNames';
 import { examTitle, whenAndWhere } from '@/lib/examLabels';
 import { countOf } from '@/lib/text';
+import { estimatedPart, formatUnits } from '@/lib/totals';
 
 import CountsPanel from './CountsPanel';
 import RepeatsPanel from './RepeatsPanel';
-import TotalFigure from './TotalFigure';
 import YearChart from './YearChart';
 
-function Total({ label, total }) {
+function Total({ label, total, className }) {
+	const part = estimatedPart(total);
 	return (
-		<TotalFigure
-			role="group"
-			aria-label={label}
-			label={label}
-			total={total}
-			variant="total"
-			className="rounded-panel border border-border bg-card px-4 py-3"
-		>
-			<Text variant="secondary">{countOf(total.count, 'exam')}</Text>
-		</TotalFigure>
+		<View role="group" aria-label={label} className={classNames('px-4 py-3', className)}>
+			<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+				<Text variant="title">{label}</Text>
+				<DoseFigure
+					figure={formatUnits(total.units)}
+					estimated={total.estimatedUnits > 0}
+					variant="total"
+				/>
+			</View>
+			<View className="flex-row flex-wrap justify-between gap-x-3">
+				<Text variant="secondary">{countOf(total.count, 'exam')}</Text>
+				{part ? <Text variant="secondary">{part}</Text> : null}
+			</View>
+		</View>
 	);
 }
 
@@ -35,9 +42,9 @@ function Overview({ summary, latestExam, adultFactors, onFilter }) {
 	return (
 		<View className="gap-4 p-4">
 			<View className="gap-3">
-				<View className="flex-row flex-wrap gap-3">
+				<View className="rounded-panel border border-border bg-card">
 					<Total label="Last 12 months" total={recent} />
-					<Total label="Lifetime" total={lifetime} />
+					<Total label="Lifetime" total={lifetime} className="border-t border-border" />
 				</View>
 				<BenefitNote adultFactors={adultFactors} />
 			</View>

@@ -23,8 +23,8 @@ export default function YearBars({ bars, columnWidth, height }) {
 		<View
 			aria-hidden
 			inert
-			className="pointer-events-none overflow-hidden"
-			style={{ height: height + 1 }}
+			className="pointer-events-none overflow-hidden border-b border-border"
+			style={{ height: height + 1, paddingLeft: gap / 2 }}
 		>
 			<BarChart
 				stackData={bars.map((bar) => ({ stacks: stacksOf(bar) }))}
@@ -34,15 +34,15 @@ export default function YearBars({ bars, columnWidth, height }) {
 				width={columnWidth * bars.length}
 				barWidth={BAR_WIDTH}
 				spacing={gap}
-				initialSpacing={gap / 2}
+				initialSpacing={0}
 				endSpacing={0}
 				yAxisExtraHeight={0}
 				yAxisLabelWidth={0}
 				yAxisThickness={0}
-				xAxisColor={COLORS.border}
+				xAxisThickness={0}
+				hideAxesAndRules
 				animationDuration={0}
 				hideYAxisText
-				hideRules
 				disablePress
 				disableScroll
 			/>

@@ -1,15 +1,27 @@
 import { View } from 'react-native';
 
-import TotalFigure from '@/components/history/TotalFigure';
+import DoseFigure from '@/components/exams/DoseFigure';
 import { ForwardIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS } from '@/constants/theme';
 import { formatAge } from '@/lib/age';
 import { countOf } from '@/lib/text';
-import { describeTotal } from '@/lib/totals';
+import { describeTotal, estimatedPart, formatUnits } from '@/lib/totals';
 
 import Avatar from './Avatar';
+
+/** Two sit side by side if they fit. */
+function TotalFigure({ label, total }) {
+	const part = estimatedPart(total);
+	return (
+		<View className="max-w-full grow basis-[8rem]">
+			<Text variant="label">{label}</Text>
+			<DoseFigure figure={formatUnits(total.units)} estimated={total.estimatedUnits > 0} />
+			{part ? <Text variant="secondary">{part}</Text> : null}
+		</View>
+	);
+}
 
 export default function ProfileTile({ profile, today, onPress }) {
 	const { name, birthDate, recent, lifetime } = profile;

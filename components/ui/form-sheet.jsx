@@ -5,11 +5,11 @@ import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { guardUnload } from '@/device/unloadGuard';
+import { guardBrowserExits } from '@/device/browserExits';
 
 import { Confirm } from './confirm';
 import { ErrorText } from './notice';
-import { ScrollBody } from './screen';
+import { goBack, ScrollBody } from './screen';
 import { Sheet } from './sheet';
 
 /**
@@ -77,7 +77,7 @@ function DiscardGuard({ isFinished }) {
 		Keyboard.dismiss();
 		setHeldAction(action);
 	});
-	useEffect(() => (isDirty ? guardUnload() : undefined), [isDirty]);
+	useEffect(() => (isDirty ? guardBrowserExits(goBack) : undefined), [isDirty]);
 
 	if (!heldAction) return null;
 	return (

@@ -3,7 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 import { classNames } from '@/lib/classNames';
 
-const textClasses = cva('font-normal text-foreground', {
+const textClasses = cva('min-w-0 font-normal text-foreground', {
 	variants: {
 		variant: {
 			body: 'text-base',

@@ -1,6 +1,0 @@
-/** Has the browser ask before the tab is closed or reloaded. Returns the function that stops it. */
-export function guardUnload() {
-	const ask = (event) => event.preventDefault();
-	window.addEventListener('beforeunload', ask);
-	return () => window.removeEventListener('beforeunload', ask);
-}
