@@ -14,6 +14,12 @@ import { EDIT } from './formEdits';
 const UNFINISHED_CAUSES = ['empty', 'not a number'];
 const MOST_LINES = 5;
 
+// To someone who writes thousands with a dot, "2.156" alone would be as unclear as what they typed.
+function choiceLabel(value, mode) {
+	const size = /^[1-9]\d*\.\d{3}$/.test(value) ? ` (about ${Math.round(value)})` : '';
+	return `${value} ${DOSE_UNITS[mode]}${size}`;
+}
+
 /** The one-tap ways out of a reading that is not yet a dose. */
 function useOffers({ mode, type, text, reading }) {
 	const { getValues, setValue, clearErrors } = useFormContext();
@@ -37,7 +43,7 @@ function useOffers({ mode, type, text, reading }) {
 
 	if (reading.status === 'choices') {
 		return reading.choices.map((choice) => ({
-			label: `${choice.value} ${DOSE_UNITS[mode]}`,
+			label: choiceLabel(choice.value, mode),
 			onPress: () => setValue(`dose.${mode}`, choice.text, EDIT),
 		}));
 	}

@@ -14,7 +14,7 @@ const MOST_SHOWN = 6;
 export default function FindExam({ onFound }) {
 	const [query, setQuery] = useState('');
 	const [searching, setSearching] = useState(false);
-	const matches = searching ? findExamNames(query).slice(0, MOST_SHOWN) : [];
+	const matches = searching ? findExamNames(query) : [];
 
 	function search(text) {
 		setQuery(text);
@@ -36,7 +36,7 @@ export default function FindExam({ onFound }) {
 				value={query}
 				onChangeText={search}
 			/>
-			{matches.map((match) => (
+			{matches.slice(0, MOST_SHOWN).map((match) => (
 				<Touchable
 					key={match.name}
 					aria-label={`${match.name}. ${examTitle(match)}`}
@@ -47,6 +47,11 @@ export default function FindExam({ onFound }) {
 					<Text variant="secondary">{examTitle(match)}</Text>
 				</Touchable>
 			))}
+			{matches.length > MOST_SHOWN ? (
+				<Text variant="secondary">
+					{matches.length - MOST_SHOWN} more. Add a word, such as CT or MRI.
+				</Text>
+			) : null}
 			{searching && matches.length === 0 ? (
 				<View role="status">
 					<Text variant="secondary">No exam by that name. Choose its type and zone below.</Text>

@@ -17,7 +17,6 @@ function Repeat({ repeat, onFilter }) {
 	const { type, zone, current, dates } = repeat;
 	const words = describeRepeat(repeat);
 	const count = current ? words.count : `Earlier: ${words.count}`;
-	const detailClass = current && 'text-primary-soft';
 	return (
 		<Touchable
 			aria-label={[examTitle(repeat), count, words.dates, words.dose].join('. ')}
@@ -25,23 +24,21 @@ function Repeat({ repeat, onFilter }) {
 			onPress={() =>
 				onFilter({ type, zone, period: periodBetween(dates[0], dates[dates.length - 1]) })
 			}
-			className={[
-				'flex-row items-center gap-3 rounded-panel p-3',
-				current ? 'bg-primary-wash' : 'border border-border',
-			]}
+			className={['rounded-panel p-3', current ? 'bg-primary-wash' : 'border border-border']}
 		>
-			<RepeatIcon size={20} color={current ? COLORS['primary-soft'] : COLORS.muted} />
-			<View className="flex-1">
-				<Text variant="title">{examTitle(repeat)}</Text>
-				<Text className="text-sm">{count}</Text>
-				<Text variant="secondary" className={detailClass}>
-					{words.dates}
+			<View className="flex-row items-center gap-2">
+				<RepeatIcon size={18} color={current ? COLORS['primary-soft'] : COLORS.muted} />
+				<Text variant="title" className="flex-1">
+					{examTitle(repeat)}
 				</Text>
-				<Text variant="secondary" className={detailClass}>
-					{words.dose}
-				</Text>
+				<ForwardIcon size={18} color={COLORS.muted} />
 			</View>
-			<ForwardIcon size={18} color={COLORS.muted} />
+			<Text className="text-sm">{count}</Text>
+			<Text variant="secondary" className={current && 'text-primary-soft'}>
+				{words.dates}
+				{'\n'}
+				{words.dose}
+			</Text>
 		</Touchable>
 	);
 }

@@ -1,0 +1,11 @@
+// A packed or git-installed copy must hold the web build, and `prepare` is the one script that npm
+// runs for both. npm also runs it after installing a checkout, which needs no build.
+import { execSync } from 'node:child_process';
+import { realpathSync } from 'node:fs';
+
+const { INIT_CWD, npm_command: command } = process.env;
+const installingCheckout =
+	['ci', 'install'].includes(command) && realpathSync(INIT_CWD) === realpathSync('.');
+
+// To standard error, because `npm pack` prints the tarball's name on standard output.
+if (!installingCheckout) execSync('npm run build:web', { stdio: ['ignore', 2, 2] });
