@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import BetterSqlite from 'better-sqlite3';
 import { Image } from 'expo-image';
 
@@ -104,7 +104,7 @@ test('a photo taken while Android ended the app is added at the next launch', as
 	await launch(`/exam/${exam.id}`);
 	await choose(new Promise(() => {}), 'Camera');
 	await eventually(() => expect(picker.launches).toHaveLength(1));
-	cleanup();
+	await cleanupAsync();
 
 	picker.pending = await drawImage();
 	await launch();

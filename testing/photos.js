@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 
 import { database } from '@/db/database';
 import { addPhoto } from '@/db/photos';
@@ -55,7 +55,7 @@ export const snapshotFiles = () =>
 
 /** Ends the app, and puts a snapshot's files in a folder with a new name. */
 export async function restoreFiles(snapshot) {
-	cleanup();
+	await cleanupAsync();
 	await database.close();
 	removePhoneFolder();
 	for (const [path, bytes] of snapshot) {
