@@ -23,6 +23,8 @@ export default {
 		blockedPermissions: [
 			'android.permission.RECORD_AUDIO',
 			'android.permission.SYSTEM_ALERT_WINDOW',
+			'android.permission.USE_BIOMETRIC',
+			'android.permission.USE_FINGERPRINT',
 			'android.permission.VIBRATE',
 		],
 	},

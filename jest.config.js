@@ -31,7 +31,7 @@ export default {
 	projects: [
 		{
 			displayName: 'node',
-			testMatch: testsIn('api', 'lib', 'schemas', 'server'),
+			testMatch: testsIn('api', 'lib', 'schemas', 'scripts', 'server'),
 			moduleNameMapper: alias,
 		},
 		phone('ios'),

@@ -9,8 +9,13 @@ export default {
 	content: ['./app/**/*.jsx', './components/**/*.{js,jsx}'],
 	presets: [nativewind],
 	darkMode: 'class',
-	// Android picks a weight only by its family name, so `font-medium` sets the family.
-	corePlugins: { fontWeight: false },
+	corePlugins: {
+		// Android picks a weight only by its family name, so `font-medium` sets the family.
+		fontWeight: false,
+		// These would need Reanimated, which metro.config.cjs leaves out.
+		animation: false,
+		transitionProperty: false,
+	},
 	theme: {
 		colors: { ...COLORS, transparent: 'transparent' },
 		fontFamily: FONTS,

@@ -3,9 +3,9 @@
 import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
-const { INIT_CWD, npm_command: command } = process.env;
 const installingCheckout =
-	['ci', 'install'].includes(command) && realpathSync(INIT_CWD) === realpathSync('.');
+	['ci', 'install'].includes(process.env.npm_command) &&
+	realpathSync(process.env.INIT_CWD) === realpathSync('.');
 
 // To standard error, because `npm pack` prints the tarball's name on standard output.
 if (!installingCheckout) execSync('npm run build:web', { stdio: ['ignore', 2, 2] });

@@ -80,7 +80,6 @@ export default function ExamForm({ profile, exam, earlierExam }) {
 				label="Notes"
 				optional
 				multiline
-				rows={3}
 				textAlignVertical="top"
 				className="min-h-24"
 			/>
