@@ -11,3 +11,6 @@ export const PASSWORD_LENGTH = { min: 8, max: 200 };
 
 /** All that monitoring can ever send. */
 export const EVENT_NAMES = ['backup_completed', 'backup_paused', 'photo_upload_failed'];
+
+/** How long a call may take, or a photo's transfer stand still, before it has failed. */
+export const PATIENCE_MS = 15_000;

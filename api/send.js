@@ -1,0 +1,73 @@
+import { create } from 'axios';
+
+import { PATIENCE_MS } from '@/constants/backup';
+import { emptyReply } from '@/schemas/BackupReplies';
+
+import { BackendError, throwIfStopped } from './BackendError';
+
+/** What a proxy answers when the server behind it is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
+// A refused download has its JSON in the bytes that were meant for the photo.
+function bodyOf({ data, headers }) {
+	const isUndecoded = data?.byteLength > 0 && /json/.test(headers['content-type']);
+	return isUndecoded ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
+function refusalOf(response) {
+	const { status } = response;
+	if (GATEWAY_STATUSES.includes(status)) return new BackendError('unreachable');
+	const { error = 'refused', message = `The server refused (${status}).` } = bodyOf(response) ?? {};
+	return new BackendError(error, { status, message });
+}
+
+/**
+ * Returns the function that makes every call to `url`. It takes axios's options, and a `token`, the
+ * schema of the `reply`, and `whileMoving` for a call that may last as long as it makes progress.
+ */
+export function createSender(url, patienceMs = PATIENCE_MS) {
+	const client = create({ baseURL: url, validateStatus: null, withCredentials: false });
+
+	async function exchange({ signal, whileMoving, ...options }) {
+		const controller = new AbortController();
+		const abort = () => controller.abort();
+		let timer = setTimeout(abort, patienceMs);
+		function waitAfresh() {
+			// axios reports progress once more after the call has ended.
+			if (timer === null) return;
+			clearTimeout(timer);
+			timer = setTimeout(abort, patienceMs);
+		}
+
+		signal?.addEventListener('abort', abort);
+		try {
+			return await client.request({
+				...options,
+				...(whileMoving && { onUploadProgress: waitAfresh, onDownloadProgress: waitAfresh }),
+				signal: controller.signal,
+			});
+		} catch (error) {
+			throwIfStopped(signal);
+			if (!error.isAxiosError) throw error;
+			// axios's own error holds the request, and with it a password or a token.
+			throw new BackendError(controller.signal.aborted ? 'slow' : 'unreachable');
+		} finally {
+			clearTimeout(timer);
+			timer = null;
+			signal?.removeEventListener('abort', abort);
+		}
+	}
+
+	return async function send({ token, headers, reply = emptyReply, ...options }) {
+		throwIfStopped(options.signal);
+		const response = await exchange({
+			...options,
+			headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+		});
+		throwIfStopped(options.signal);
+		if (response.status >= 300) throw refusalOf(response);
+		const { success, data } = reply.safeParse(response.data);
+		if (!success) throw new BackendError('unreadable');
+		return data;
+	};
+}

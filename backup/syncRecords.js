@@ -1,0 +1,50 @@
+import { BackendError, throwIfStopped } from '@/api/BackendError';
+import { mergeVersions, VERSIONS_PER_TURN, visitVersions } from '@/db/versions';
+import { inBatches } from '@/lib/tasks';
+import { pickWinner } from '@/lib/versions';
+import { versionSchema } from '@/schemas/BackupReplies';
+
+/** Sorts a table's differences into what comes in, what is deleted here, and what goes out. */
+export async function compareRecords({ database, signal }, table, remoteById) {
+	const differences = { table, incoming: [], deleted: [], outgoing: [] };
+	const unseen = new Map(remoteById);
+	await visitVersions(database, table, (local) => {
+		throwIfStopped(signal);
+		const remote = unseen.get(local.id);
+		unseen.delete(local.id);
+		if (pickWinner(remote, local) !== remote) differences.outgoing.push(local);
+		else if (pickWinner(local, remote) === local) return;
+		else if (remote.deletedAt && !local.deletedAt) differences.deleted.push(remote);
+		else differences.incoming.push(remote);
+	});
+	return { ...differences, incoming: [...differences.incoming, ...unseen.values()] };
+}
+
+const readable = (run, table, versions) =>
+	versions.flatMap((version) => {
+		const { success, data } = versionSchema(table, version).safeParse(version);
+		if (!success) run.skip(new BackendError('unreadable'));
+		return success ? [data] : [];
+	});
+
+export async function storeRecords(run, { table, incoming, deleted }) {
+	const { database, signal } = run;
+	async function store(write, versions) {
+		throwIfStopped(signal);
+		await write((sql) => mergeVersions(sql, table, readable(run, table, versions)));
+		run.advance(versions.length);
+	}
+	for (const batch of inBatches(incoming, VERSIONS_PER_TURN)) await store(database.write, batch);
+	if (deleted.length > 0) await store(database.erase, deleted);
+}
+
+export async function pushRecord(run, table, local) {
+	const { id, updatedAt, deletedAt } = local;
+	const kept = await run.calls.offer(table, deletedAt ? { id, updatedAt, deletedAt } : local);
+	if (kept.id !== id) throw new BackendError('unreadable');
+	if (pickWinner(local, kept) === local) return;
+	// Another device changed it after the pull.
+	const write = kept.deletedAt ? run.database.erase : run.database.write;
+	await write((sql) => mergeVersions(sql, table, readable(run, table, [kept])));
+	run.onRecordsChanged();
+}

@@ -1,0 +1,5 @@
+import Constants from 'expo-constants';
+
+/** A build is served by the backup server, unless told otherwise. Expo's development server is none. */
+export const backendUrl = () =>
+	Constants.expoConfig.extra?.backendUrl || (__DEV__ ? undefined : window.location.origin);

@@ -1,0 +1,29 @@
+/** Returns a function that runs each task given to it once the one before has ended. */
+export function createTurns() {
+	let lastTurn = Promise.resolve();
+	return (task) => {
+		const result = lastTurn.then(task);
+		lastTurn = Promise.allSettled([result]);
+		return result;
+	};
+}
+
+/** Runs `task` on `width` items at a time. After a failure it starts no more, and waits for the rest. */
+export async function forEachAtOnce(items, width, task) {
+	const failures = [];
+	let next = 0;
+	async function work() {
+		try {
+			while (failures.length === 0 && next < items.length) await task(items[next++]);
+		} catch (error) {
+			failures.push(error);
+		}
+	}
+	await Promise.all(Array.from({ length: width }, work));
+	if (failures.length > 0) throw failures[0];
+}
+
+export const inBatches = (items, size) =>
+	Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+		items.slice(index * size, (index + 1) * size),
+	);

@@ -1,0 +1,71 @@
+// What must stay true of a backup, judged only by what phones and the server are seen to hold.
+import { serverRecords } from './simulatedPhone';
+
+const versionsIn = ({ profiles, exams }) => [...profiles, ...exams];
+
+export const idsIn = (contents) =>
+	Object.values(contents).flatMap((list) => list.map(({ id }) => id));
+
+/** Fails unless `later` has all of `earlier`, or a newer version or a deletion in its place. */
+export function expectNothingLost(earlier, later) {
+	const versions = new Map(versionsIn(later).map((version) => [version.id, version]));
+	const photos = new Map(later.photos.map(({ id, bytes }) => [id, bytes]));
+	const deleted = new Set(later.deletedPhotos.map(({ id }) => id));
+	const lost = [
+		...versionsIn(earlier).filter(
+			({ id, updatedAt, deletedAt }) =>
+				!(versions.get(id)?.updatedAt >= updatedAt) ||
+				(deletedAt && versions.get(id).updatedAt === updatedAt && !versions.get(id).deletedAt),
+		),
+		...earlier.photos.filter(({ id, bytes }) => !deleted.has(id) && photos.get(id) !== bytes),
+		...earlier.deletedPhotos.filter(({ id }) => !deleted.has(id) || photos.has(id)),
+	];
+	expect({ lost }).toEqual({ lost: [] });
+}
+
+export function createLedger(server) {
+	const homes = new Map();
+	const keptByUser = new Set();
+	const deletedByUser = new Set();
+	const backedUp = [];
+	const wipes = [];
+
+	const generationOf = async (email) =>
+		(await server.knex('users').where({ email }).first('generation')).generation;
+
+	return {
+		generationOf,
+		noteKept: (contents) => idsIn(contents).forEach((id) => keptByUser.add(id)),
+		noteWipe: (account) => wipes.push(account),
+		noteBackedUp: (account, contents) => backedUp.push({ ...account, contents }),
+		noteDeleted({ profiles, exams, deletedPhotos }) {
+			const tombstones = [...profiles, ...exams].filter(({ deletedAt }) => deletedAt);
+			for (const { id } of [...tombstones, ...deletedPhotos]) deletedByUser.add(id);
+		},
+
+		/** No record is in two accounts, outlives a wipe unasked, or is deleted but by a user. */
+		async checkServer() {
+			for (const { id, email, generation, deletedAt } of await serverRecords(server)) {
+				const home = homes.get(id) ?? { email, generation };
+				const leaked = home.email !== email;
+				const revived = home.generation !== generation && !keptByUser.has(id);
+				const deletedUnasked = Boolean(deletedAt) && !deletedByUser.has(id);
+				const faults = Object.entries({ leaked, revived, deletedUnasked }).filter(([, is]) => is);
+				expect(faults).toEqual([]);
+				homes.set(id, { email, generation });
+			}
+		},
+
+		/** Every wipe was done and no other, and what was called backed up since the last one is there. */
+		async checkAccount(email, restored) {
+			const generation = await generationOf(email);
+			const asked = wipes.filter((wipe) => wipe.email === email).map((wipe) => wipe.generation);
+			expect(generation).toBe(Math.max(0, ...asked) + 1);
+			for (const sync of backedUp) {
+				if (sync.email === email && sync.generation === generation) {
+					expectNothingLost(sync.contents, restored);
+				}
+			}
+		},
+	};
+}
