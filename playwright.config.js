@@ -30,6 +30,7 @@ export default defineConfig({
 			PORT: port,
 			HOST: '127.0.0.1',
 			DATABASE_URL: '',
+			SIGN_INS_PER_MINUTE: '1000',
 			DATA_DIR: join(tmpdir(), `radiology-log-e2e-${process.pid}`),
 		},
 	},

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import AppMark from '@/components/AppMark';
 import BenefitNote from '@/components/exams/BenefitNote';
+import { lateView } from '@/components/lateView';
 import { Button } from '@/components/ui/button';
 import { ChartIcon, HistoryIcon, PrivateIcon } from '@/components/ui/icons';
 import { ErrorText } from '@/components/ui/notice';
@@ -10,6 +12,8 @@ import { Heading, Text } from '@/components/ui/text';
 import { COLORS } from '@/constants/theme';
 import { APP_NAME } from '@/constants/wording';
 import { useFinishOnboarding } from '@/hooks/useOnboarding';
+
+const BackupNotices = lateView('BackupNotices', { unseen: true });
 
 const PROMISES = [
 	{
@@ -35,6 +39,7 @@ export default function Onboarding() {
 	return (
 		<Page>
 			<ScrollBody className="gap-6 p-6">
+				<BackupNotices onboarding />
 				<View className="grow justify-center gap-6">
 					<View className="items-center gap-1">
 						<AppMark />
@@ -59,6 +64,7 @@ export default function Onboarding() {
 					<BenefitNote />
 					<ErrorText>{finish.error?.message}</ErrorText>
 					<Button label="Continue without account" onPress={() => finish.mutate()} />
+					<Button label="Sign in" variant="secondary" onPress={() => router.navigate('/sign-in')} />
 				</View>
 			</ScrollBody>
 		</Page>

@@ -2,6 +2,7 @@
 export { default as ArticleList } from './articles/ArticleList';
 export { default as ArticleText } from './articles/ArticleText';
 export { default as Background } from './Background';
+export { default as BackupNotices } from './backup/BackupNotices';
 export { default as Recovered } from './backup/Recovered';
 export { default as SignInForm } from './backup/SignInForm';
 export { default as ExamDetail } from './exams/ExamDetail';

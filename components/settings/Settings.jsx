@@ -2,11 +2,14 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
+import BackupPanel from '@/components/backup/BackupPanel';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Panel } from '@/components/ui/panel';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { APP_NAME } from '@/constants/wording';
+
+import DeleteAllData from './DeleteAllData';
 
 const WHERE_DATA_LIVES = Platform.select({
 	ios: 'Records and photos are kept inside this app. Unless you back them up, they are lost if you remove the app or lose the phone. If your iPhone backs itself up to iCloud or a computer, that backup includes them.',
@@ -19,10 +22,12 @@ export default function Settings() {
 	return (
 		<Screen title="Settings">
 			<ScrollBody>
+				<BackupPanel />
 				<Panel title="Your data">
 					<Text className="text-sm">{WHERE_DATA_LIVES}</Text>
 				</Panel>
 				<MenuRow title="About the dose method" onPress={() => router.navigate('/dose-method')} />
+				<DeleteAllData />
 				<Text variant="secondary" className="text-center">
 					{APP_NAME} {Constants.expoConfig.version}
 				</Text>

@@ -1,0 +1,151 @@
+import '@/testing/phoneNetwork';
+
+import { cleanupAsync, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+
+import {
+	enterCredentials,
+	eventually,
+	gone,
+	launchBackedUp,
+	returnToApp,
+	setUpBackupScreens,
+} from '@/testing/backupScreens';
+import { ANA } from '@/testing/backupWorld';
+import { control, fill, labelled, launch, launchFresh, pick, see, tap } from '@/testing/phoneApp';
+import { bytesOf, choose, drawImage, storePhoto } from '@/testing/photos';
+import { selectAll, storeExam, storePerson } from '@/testing/records';
+import { serverRecords } from '@/testing/simulatedPhone';
+
+const world = setUpBackupScreens();
+
+const uploadStates = async () =>
+	(await selectAll('SELECT uploadState FROM photos')).map(({ uploadState }) => uploadState);
+
+async function addPerson(name) {
+	await tap('Profiles', 'tab');
+	await tap('Add the first person');
+	await fill('Name', name);
+	await fill('Date of birth', '1 Jan 2015');
+	await tap('Save');
+	await control('button', new RegExp(`^${name}`));
+}
+
+test('acceptance 11: offline backup', async () => {
+	await storePerson();
+	await launchBackedUp(ANA, 'Create account');
+	world.server.setFaults({ dropRequest: true });
+
+	await tap('Profiles', 'tab');
+	await tap(/^Lena/);
+	await tap('Add exam');
+	await pick('Type', 'Radiography');
+	await pick('Zone', 'Thorax');
+	await tap('Save');
+	await control('button', 'Edit exam');
+	await choose(await drawImage());
+	await tap('Use photo');
+	await control('button', 'Photo 1');
+	await tap('Back');
+	await tap('Back');
+	await see(/^Backup paused\. The server could not be reached/);
+	expect(await uploadStates()).toEqual(['LOCAL']);
+
+	world.server.setFaults();
+	returnToApp();
+	await eventually(async () => expect(await uploadStates()).toEqual(['SYNCED']));
+	await gone(/^Backup paused/);
+	const [photo] = await selectAll('SELECT * FROM photos');
+	const { bytes } = await world.server.knex('jpegs').first();
+	expect(bytes.equals(bytesOf(photo))).toBe(true);
+});
+
+test('a failed upload shows a warning until the next launch retries it', async () => {
+	const exam = await storeExam(await storePerson());
+	await launchBackedUp(ANA, 'Create account');
+	await cleanupAsync();
+	await storePhoto(exam);
+	world.server.setFaults({ dropRequest: ({ path }) => path === '/media' });
+	await launch(`/exam/${exam.id}`);
+	expect(await labelled('Backup failed for photo 1')).toBeOnTheScreen();
+
+	await cleanupAsync();
+	world.server.setFaults();
+	await launch(`/exam/${exam.id}`);
+	await eventually(async () => expect(await uploadStates()).toEqual(['SYNCED']));
+});
+
+test('a new phone signs in from onboarding and gets everything back', async () => {
+	const { phone, photo } = await world.firstPhone();
+	launchFresh();
+	await enterCredentials(' Ana@Example.com ');
+	await tap('Turn on backup');
+	expect(await control('button', /^Lena/)).toHaveTextContent(/1 exam/);
+	await eventually(async () => expect(await uploadStates()).toEqual(['SYNCED']));
+	expect([...bytesOf(photo)]).toEqual([...phone.files.get(photo.localUri)]);
+});
+
+test('a change is backed up by itself', async () => {
+	await launchBackedUp(ANA, 'Create account');
+	await addPerson('Noor');
+	await eventually(async () =>
+		expect(await serverRecords(world.server)).toMatchObject([{ name: 'Noor' }]),
+	);
+});
+
+test('a 401 pauses the backup while the app works on, and signing in resumes it', async () => {
+	await launchBackedUp(ANA, 'Create account');
+	await world.server.knex('sign_ins').delete();
+	await addPerson('Noor');
+	await see(/^Backup paused\. Your sign-in has ended/);
+
+	await enterCredentials(ANA);
+	await eventually(async () => expect(await serverRecords(world.server)).toHaveLength(1));
+	await gone(/^Backup paused/);
+});
+
+test('a slow server pauses the backup after 15 seconds, and the app works meanwhile', async () => {
+	await launchBackedUp(ANA, 'Create account');
+	const arrived = world.holdCall('/sync');
+	const start = Date.now();
+	returnToApp();
+	await arrived;
+	await addPerson('Noor');
+	await see(/^Backup paused\. The server took too long/);
+	expect(Date.now() - start).toBeGreaterThan(14_900);
+});
+
+test('the form says what is wrong, and keeps what was typed', async () => {
+	await launch('/settings');
+	await enterCredentials('ana', 'Sign in', '');
+	await control('alert', /like name@example\.com/);
+	await control('alert', 'Enter your password.');
+	await fill('Email', ANA);
+	await fill('Password', 'short');
+	await tap('Create account');
+	await control('alert', 'Use at least 8 characters.');
+	expect(world.server.calls).toEqual([]);
+
+	await tap('Sign in');
+	await control('alert', 'The email or password is wrong.');
+	expect(await labelled('Email')).toHaveDisplayValue(ANA);
+});
+
+test('with no server set, Settings says so', async () => {
+	Constants.expoConfig.extra.backendUrl = undefined;
+	await launch('/settings');
+	expect(await see(/No backup server is set/)).toBeOnTheScreen();
+	expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull();
+});
+
+test('a release asks for no password when the server is plain HTTP', async () => {
+	Constants.expoConfig.extra.backendUrl = 'http://backup.invalid';
+	const development = jest.replaceProperty(globalThis, '__DEV__', false);
+	try {
+		await launch('/sign-in');
+		expect(await see(/does not start with https/)).toBeOnTheScreen();
+		expect(screen.queryByLabelText('Password')).toBeNull();
+	} finally {
+		development.restore();
+	}
+});

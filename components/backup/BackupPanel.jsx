@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/notice';
+import { Panel } from '@/components/ui/panel';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
+import {
+	useBackupStatus,
+	useBackupSwitch,
+	useMonitoringSwitch,
+	useSignOut,
+} from '@/hooks/useBackup';
+import { lastSyncWording } from '@/lib/backupWording';
+
+import BackupProgress from './BackupProgress';
+import BackupTrouble, { openSignIn } from './BackupTrouble';
+import PendingWipe from './PendingWipe';
+
+function SignedIn({ status }) {
+	const { account, backupEnabled, monitoring, progress, lastSyncAt } = status;
+	const backupSwitch = useBackupSwitch();
+	const monitoringSwitch = useMonitoringSwitch();
+	const signOut = useSignOut();
+
+	return (
+		<>
+			<Text className="text-sm">Signed in as {account.email}</Text>
+			<View>
+				<SwitchRow label="Backup" value={backupEnabled} onChange={backupSwitch.mutate} />
+				{progress ? (
+					<BackupProgress progress={progress} />
+				) : (
+					<Text variant="secondary">{lastSyncWording(lastSyncAt)}</Text>
+				)}
+			</View>
+			<BackupTrouble status={status} />
+			<View>
+				<SwitchRow label="Monitoring" value={monitoring} onChange={monitoringSwitch.mutate} />
+				<Text variant="secondary">
+					Tells the server only whether backups work. No names, dates or photos are sent.
+				</Text>
+			</View>
+			<ErrorText>
+				{(backupSwitch.error ?? monitoringSwitch.error ?? signOut.error)?.message}
+			</ErrorText>
+			<Button label="Sign out" variant="secondary" onPress={() => signOut.mutate()} />
+		</>
+	);
+}
+
+function Contents({ status }) {
+	if (status.account) return <SignedIn status={status} />;
+	if (status.unavailable) return <Text className="text-sm">{status.unavailable}</Text>;
+	if (!status.loaded) return <ErrorText>{status.failure?.message}</ErrorText>;
+	return (
+		<>
+			<Text className="text-sm">
+				You are not signed in. With an account, you can keep a copy of your records and photos on
+				the backup server, and bring them back on a new phone.
+			</Text>
+			<Button label="Sign in" onPress={openSignIn} />
+		</>
+	);
+}
+
+export default function BackupPanel() {
+	const status = useBackupStatus();
+	return (
+		<Panel title="Account and backup">
+			<PendingWipe status={status} />
+			<Contents status={status} />
+		</Panel>
+	);
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Confirm } from '@/components/ui/confirm';
+import { DeleteIcon } from '@/components/ui/icons';
+import { Field, Input } from '@/components/ui/input';
+import { useBackupStatus, useDeleteAllData } from '@/hooks/useBackup';
+import { deleteAllWording } from '@/lib/backupWording';
+
+const WORD = 'DELETE';
+const PROMPT = `Type ${WORD} to confirm`;
+
+function Question({ onClose }) {
+	const status = useBackupStatus();
+	const deleteAll = useDeleteAllData();
+	const [typed, setTyped] = useState('');
+	// Deleting signs out, which must not reword the question while it is on screen.
+	const [message] = useState(() => deleteAllWording(status));
+	const failure = deleteAll.error && {
+		message: `Not everything could be deleted. Try again. ${deleteAll.error.message}`,
+	};
+
+	return (
+		<Confirm
+			title="Delete all data?"
+			message={message}
+			disabled={typed.trim() !== WORD}
+			busy={deleteAll.isPending}
+			error={failure}
+			onCancel={onClose}
+			onConfirm={() => deleteAll.mutate(null, { onSuccess: onClose })}
+		>
+			<Field label={PROMPT}>
+				{/* No value: it would pass through the portal a render late, and move the cursor. */}
+				<Input
+					label={PROMPT}
+					autoCapitalize="characters"
+					autoCorrect={false}
+					onChangeText={setTyped}
+				/>
+			</Field>
+		</Confirm>
+	);
+}
+
+export default function DeleteAllData() {
+	const [asking, setAsking] = useState(false);
+	return (
+		<>
+			<Button
+				label="Delete all data"
+				icon={DeleteIcon}
+				variant="destructive-outline"
+				onPress={() => setAsking(true)}
+			/>
+			{asking ? <Question onClose={() => setAsking(false)} /> : null}
+		</>
+	);
+}

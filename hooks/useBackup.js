@@ -1,0 +1,94 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { createDeviceBackup } from '@/backup/deviceBackup';
+
+import { recordKey, refreshRecords } from './useRecords';
+
+/** A burst of changes, the user's or the backup's, is answered once. */
+const AFTER_WRITE_MS = 1000;
+const AFTER_ARRIVAL_MS = 200;
+
+/** Calling it runs `action` in `delayMs`, unless that is due already. */
+function coalesced(action, delayMs) {
+	let timer = null;
+	function cancel() {
+		clearTimeout(timer);
+		timer = null;
+	}
+	function request() {
+		timer ??= setTimeout(() => {
+			cancel();
+			action();
+		}, delayMs);
+	}
+	return Object.assign(request, { cancel });
+}
+
+// A launch of the app has one query client, and so one backup.
+const backups = new WeakMap();
+
+function backupOf(queryClient) {
+	if (!backups.has(queryClient)) {
+		const backup = createDeviceBackup({
+			onRecordsChanged: coalesced(() => refreshRecords(queryClient), AFTER_ARRIVAL_MS),
+			onErased() {
+				queryClient.getMutationCache().clear();
+				queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+				queryClient.invalidateQueries();
+			},
+		});
+		backups.set(queryClient, backup);
+	}
+	return backups.get(queryClient);
+}
+
+const useBackup = () => backupOf(useQueryClient());
+
+/** The status that backup/createBackup.js describes, with `unavailable` and `retry`. */
+export function useBackupStatus() {
+	const { subscribe, status, unavailable, run } = useBackup();
+	return { ...useSyncExternalStore(subscribe, status), unavailable, retry: run };
+}
+
+/** Runs the backup at launch, on return to the app and after the user's writes. */
+export function useBackupTriggers() {
+	const queryClient = useQueryClient();
+	useEffect(() => {
+		const backup = backupOf(queryClient);
+		const runSoon = coalesced(backup.run, AFTER_WRITE_MS);
+		const [writeKey] = recordKey();
+		const stopWatchingWrites = queryClient.getMutationCache().subscribe(({ mutation, action }) => {
+			const hasEnded = action?.type === 'success' || action?.type === 'error';
+			if (hasEnded && mutation.options.mutationKey?.[0] === writeKey) runSoon();
+		});
+		const appState = AppState.addEventListener('change', (state) => {
+			if (state === 'active') backup.run();
+		});
+		backup.run();
+		return () => {
+			stopWatchingWrites();
+			appState.remove();
+			runSoon.cancel();
+			backup.stop();
+		};
+	}, [queryClient]);
+}
+
+function useBackupAction(name) {
+	const backup = useBackup();
+	return useMutation({
+		mutationFn: (value) => backup[name](value),
+		// Its variables can hold a password.
+		gcTime: 0,
+		onSettled: () => void backup.run(),
+	});
+}
+
+export const useSignIn = () => useBackupAction('signIn');
+export const useSignOut = () => useBackupAction('signOut');
+export const useBackupSwitch = () => useBackupAction('setEnabled');
+export const useMonitoringSwitch = () => useBackupAction('setMonitoring');
+export const useDeleteAllData = () => useBackupAction('deleteAllData');
+export const useAbandonWipe = () => useBackupAction('abandonWipe');

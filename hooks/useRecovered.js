@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { database } from '@/db/database';
+import { erasePhoto } from '@/db/deletion';
+import { addPhoto } from '@/db/photos';
+import { listRecovered } from '@/db/recovered';
+import { photoStore } from '@/device/photoStore';
+
+import { recordKey, useRecordWrite } from './useRecords';
+
+/** Its data is `{ exams, photos }`: those whose person or exam is gone. */
+export const useRecovered = () =>
+	useQuery({ queryKey: recordKey('recovered'), queryFn: () => listRecovered(database) });
+
+// A photo never changes once it is backed up, so it moves as a new photo and then a deletion.
+async function movePhoto({ photo, examId }) {
+	await addPhoto(database, { ...photo, examId, bytes: await photoStore.readBytes(photo.localUri) });
+	await photoStore.remove(await erasePhoto(database, photo.id));
+}
+
+export const useMovePhoto = () => useRecordWrite(movePhoto);
