@@ -7,13 +7,21 @@ import { migrate } from './migrations';
 
 export const DATABASE_NAME = 'radiology-log.db';
 
+const SETTINGS = `
+	-- With the default rollback journal, deleted text is overwritten and no log keeps a copy.
+	PRAGMA secure_delete = ON;
+	PRAGMA temp_store = MEMORY;
+	-- A search reads every exam, and in a browser each page read is slow.
+	PRAGMA page_size = 16384;
+	PRAGMA cache_size = -16000;
+`;
+
 async function open(name) {
 	let sql;
 	try {
 		await claimDatabase();
 		sql = await openDatabaseAsync(name);
-		// With the default rollback journal, deleted text is overwritten and no log keeps a copy.
-		await sql.execAsync('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY');
+		await sql.execAsync(SETTINGS);
 		await migrate(sql);
 		return sql;
 	} catch (cause) {

@@ -5,20 +5,27 @@ const LISTED = 'id, date, type, zone, facility, reason, doseMSv, doseSource';
 const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC, id DESC';
 
 /**
- * A person's whole history as series (see lib/history.js). It comes from one index, as one JSON
- * text a series, because handing over thousands of rows costs far more than reading them.
+ * A person's whole history as series (see lib/history.js). It comes from one index, as a few JSON
+ * texts a series, because handing over thousands of rows costs far more than reading them.
  */
 export async function listSeries(database, profileId) {
 	const rows = await database.read((sql) =>
 		sql.getAllAsync(
-			`SELECT type, zone, json_group_array(json_object(
-				'date', date, 'units', doseUnits, 'estimated', doseSource = 'ESTIMATED'
-			)) AS entries
+			`SELECT type, zone,
+				json_group_array(date) AS dates,
+				json_group_array(doseUnits) AS units,
+				json_group_array(doseSource = 'ESTIMATED') AS estimated
 			FROM exams WHERE profileId = ? GROUP BY type, zone`,
 			[profileId],
 		),
 	);
-	return rows.map((row) => ({ ...row, entries: JSON.parse(row.entries).sort(byDate) }));
+	return rows.map(({ type, zone, ...columns }) => {
+		const [dates, units, estimated] = [columns.dates, columns.units, columns.estimated].map(
+			(json) => JSON.parse(json),
+		);
+		const entries = dates.map((date, at) => ({ date, units: units[at], estimated: estimated[at] }));
+		return { type, zone, entries: entries.sort(byDate) };
+	});
 }
 
 function matching(profileId, { type, zone, period, search = '' }) {

@@ -35,7 +35,10 @@ export const localDay = (moment = new Date()) =>
 export const shiftDay = (day, days) =>
 	new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 
-export const daysBetween = (earlier, later) => (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+/** Days since 1 January 1970. */
+export const dayNumber = (day) => Date.parse(day) / DAY_MS;
+
+export const daysBetween = (earlier, later) => dayNumber(later) - dayNumber(earlier);
 
 export const isRealDay = (day) =>
 	/^\d{4}-\d\d-\d\d$/.test(day) && !Number.isNaN(Date.parse(day)) && shiftDay(day, 0) === day;

@@ -1,14 +1,15 @@
 import { REPEAT_COUNT, WINDOW_DAYS } from '../constants/limits.js';
-import { daysBetween, windowStart } from './dates.js';
+import { dayNumber, daysBetween, windowStart } from './dates.js';
 import { addToTotal, emptyTotal } from './totals.js';
 
 /** The stretches `{ from, to }` of sorted dates in which every exam is part of a repeat. */
 function repeatedSpans(dates) {
 	const spans = [];
+	const days = dates.map(dayNumber);
 	for (let last = REPEAT_COUNT - 1; last < dates.length; last++) {
-		const from = dates[last - REPEAT_COUNT + 1];
-		const to = dates[last];
-		if (daysBetween(from, to) >= WINDOW_DAYS) continue;
+		const first = last - REPEAT_COUNT + 1;
+		if (days[last] - days[first] >= WINDOW_DAYS) continue;
+		const [from, to] = [dates[first], dates[last]];
 		const open = spans[spans.length - 1];
 		if (open && from <= open.to) open.to = to;
 		else spans.push({ from, to });

@@ -3,13 +3,11 @@ import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { DateField } from '@/components/ui/date-field';
 import { FormSheet, useFormSheet } from '@/components/ui/form-sheet';
 import { TickIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
 import { goBack } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { useSaveExam } from '@/hooks/useExams';
 import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/lib/dates';
@@ -17,11 +15,7 @@ import { examTitle } from '@/lib/examLabels';
 import { formatExamDose } from '@/lib/totals';
 import { examDateRange, examFormSchema, examFormValues } from '@/schemas/ExamForm';
 
-import DoseFields from './DoseFields';
-import DosePreview from './DosePreview';
-import FacilityField from './FacilityField';
-import HistoryNotices from './HistoryNotices';
-import KindFields from './KindFields';
+import ExamFields from './ExamFields';
 
 /** What a follow-up takes from the earlier exam: never its date, dose or notes. */
 const followUpOf = ({ type, zone, facility, reason }) => ({ type, zone, facility, reason });
@@ -67,21 +61,11 @@ export default function ExamForm({ profile, exam, earlierExam }) {
 					message={`Saved: ${examTitle(lastSaved)}, ${formatDay(lastSaved.date)}, ${formatExamDose(lastSaved)}. Ready for the next one.`}
 				/>
 			) : null}
-			<KindFields key={lastSaved?.id}>
-				<DateField name="date" label="Date" range={dateRange} />
-			</KindFields>
-			<HistoryNotices profileId={profile.id} storedExam={exam} dateRange={dateRange} />
-			<DoseFields />
-			<DosePreview dateRange={dateRange} />
-			<FacilityField />
-			<TextField name="reason" label="Reason" optional placeholder="Why it was done" />
-			<TextField
-				name="notes"
-				label="Notes"
-				optional
-				multiline
-				textAlignVertical="top"
-				className="min-h-24"
+			<ExamFields
+				key={lastSaved?.id}
+				profileId={profile.id}
+				storedExam={exam}
+				dateRange={dateRange}
 			/>
 			{exam ? null : (
 				<Button

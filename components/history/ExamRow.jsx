@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import ExamDose from '@/components/exams/ExamDose';
 import TypeIcon from '@/components/exams/TypeIcon';
-import { Badge } from '@/components/ui/badge';
 import { Heading, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { DOSE_SOURCE_LABELS } from '@/constants/exams';
@@ -37,12 +36,11 @@ function ExamRow({ exam, repeated, startsYear }) {
 				<TypeIcon type={exam.type} />
 				<View className="flex-1">
 					<Text variant="title">{examTitle(exam)}</Text>
-					<Text variant="secondary">{whenAndWhere(exam)}</Text>
-					{exam.reason ? <Text variant="secondary">{exam.reason}</Text> : null}
-					<View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-						<ExamDose exam={exam} variant="body" />
-						{repeated ? <Badge label="repeated" highlighted /> : null}
-					</View>
+					<Text variant="secondary" className="pb-1">
+						{whenAndWhere(exam)}
+						{exam.reason && `\n${exam.reason}`}
+					</Text>
+					<ExamDose exam={exam} repeated={repeated} variant="body" />
 				</View>
 			</Touchable>
 		</View>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -59,6 +59,8 @@ export default function HistoryList({ profileId, ...overview }) {
 		[lastBeforeMore, fetchNextPage],
 	);
 
+	// The filters and rows start below a phone's screen, so the overview is painted before them.
+	const listDrawn = useDeferredValue(true, false);
 	const list = useRef(null);
 	const filtersTop = useRef(0);
 	const [leastHeight, setLeastHeight] = useState(0);
@@ -91,20 +93,22 @@ export default function HistoryList({ profileId, ...overview }) {
 			<View onLayout={measureOverview}>
 				<Overview {...overview} onFilter={listOnly} />
 			</View>
-			<ExamFilters
-				filters={filters}
-				onChange={change}
-				onSearchFocus={showList}
-				count={data?.count}
-				total={lifetime.count}
-			/>
+			{listDrawn ? (
+				<ExamFilters
+					filters={filters}
+					onChange={change}
+					onSearchFocus={showList}
+					count={data?.count}
+					total={lifetime.count}
+				/>
+			) : null}
 		</>
 	);
 
 	return (
 		<FlatList
 			ref={list}
-			data={rows}
+			data={listDrawn ? rows : []}
 			keyExtractor={keyOf}
 			renderItem={renderRow}
 			strictMode

@@ -5,7 +5,7 @@ export function Badge({ label, highlighted = false }) {
 		<Text
 			variant="badge"
 			className={[
-				'max-w-full overflow-hidden rounded-panel px-2 py-0.5',
+				'ml-0.5 max-w-full self-center overflow-hidden rounded-panel px-2 py-0.5',
 				highlighted ? 'bg-primary-wash text-primary-soft' : 'bg-border',
 			]}
 		>

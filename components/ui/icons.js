@@ -9,7 +9,7 @@ export { default as CameraIcon } from 'lucide-react-native/icons/camera';
 export { default as ChartIcon } from 'lucide-react-native/icons/chart-column';
 export { default as ClearIcon } from 'lucide-react-native/icons/x';
 export { default as CloseIcon } from 'lucide-react-native/icons/circle-x';
-export { default as CtIcon } from 'lucide-react-native/icons/circle-dot-dashed';
+export { default as CtIcon } from 'lucide-react-native/icons/disc-2';
 export { default as DeleteIcon } from 'lucide-react-native/icons/trash';
 export { default as DownIcon } from 'lucide-react-native/icons/chevron-down';
 export { default as EditIcon } from 'lucide-react-native/icons/pencil';

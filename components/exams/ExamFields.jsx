@@ -1,0 +1,36 @@
+import { memo } from 'react';
+
+import { DateField } from '@/components/ui/date-field';
+import { TextField } from '@/components/ui/text-field';
+
+import DoseFields from './DoseFields';
+import DosePreview from './DosePreview';
+import FacilityField from './FacilityField';
+import HistoryNotices from './HistoryNotices';
+import KindFields from './KindFields';
+
+function ExamFields({ profileId, storedExam, dateRange }) {
+	return (
+		<>
+			<KindFields>
+				<DateField name="date" label="Date" range={dateRange} />
+			</KindFields>
+			<HistoryNotices profileId={profileId} storedExam={storedExam} dateRange={dateRange} />
+			<DoseFields />
+			<DosePreview dateRange={dateRange} />
+			<FacilityField />
+			<TextField name="reason" label="Reason" optional placeholder="Why it was done" />
+			<TextField
+				name="notes"
+				label="Notes"
+				optional
+				multiline
+				textAlignVertical="top"
+				className="min-h-24"
+			/>
+		</>
+	);
+}
+
+// Memoised, so that saving does not wait for every field to be drawn again.
+export default memo(ExamFields);
