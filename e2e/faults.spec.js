@@ -68,6 +68,19 @@ test('a second tab says why it cannot open the records, and can once the first i
 	await expect(second.getByRole('button', { name: /^Lena/ })).toBeVisible();
 });
 
+test('a reload while SQLite is busy still opens the records', async ({ app, page }) => {
+	await app.startWith();
+	const slowQuery =
+		'WITH RECURSIVE c(x) AS (SELECT 1 UNION ALL SELECT x + 1 FROM c WHERE x < 1e9) SELECT count(*) FROM c';
+	await page.evaluate(
+		(source) =>
+			window.sqliteWorker.postMessage({ type: 'exec', data: { nativeDatabaseId: 0, source } }),
+		slowQuery,
+	);
+	await page.reload();
+	await expect(app.group('Lifetime')).toBeVisible();
+});
+
 test('a deleted person leaves no readable text, and their links lead back to Profiles', async ({
 	app,
 	page,
