@@ -1,8 +1,11 @@
 import { BackendError, throwIfStopped } from '@/api/BackendError';
-import { mergeVersions, VERSIONS_PER_TURN, visitVersions } from '@/db/versions';
+import { mergeVersions, VERSIONS_AT_ONCE, visitVersions } from '@/db/versions';
 import { inBatches } from '@/lib/tasks';
 import { pickWinner } from '@/lib/versions';
 import { versionSchema } from '@/schemas/BackupReplies';
+
+/** Each commit rewrites most of the indexes, but the screen's reads wait while one is open. */
+const VERSIONS_PER_COMMIT = 2500;
 
 /** Sorts a table's differences into what comes in, what is deleted here, and what goes out. */
 export async function compareRecords({ database, signal }, table, remoteById) {
@@ -28,14 +31,16 @@ const readable = (run, table, versions) =>
 	});
 
 export async function storeRecords(run, { table, incoming, deleted }) {
-	const { database, signal } = run;
-	async function store(write, versions) {
-		throwIfStopped(signal);
-		await write((sql) => mergeVersions(sql, table, readable(run, table, versions)));
-		run.advance(versions.length);
-	}
-	for (const batch of inBatches(incoming, VERSIONS_PER_TURN)) await store(database.write, batch);
-	if (deleted.length > 0) await store(database.erase, deleted);
+	const merging = (versions) => async (sql) => {
+		for (const batch of inBatches(versions, VERSIONS_AT_ONCE)) {
+			throwIfStopped(run.signal);
+			await mergeVersions(sql, table, readable(run, table, batch));
+			run.advance(batch.length);
+		}
+	};
+	for (const part of inBatches(incoming, VERSIONS_PER_COMMIT))
+		await run.database.write(merging(part));
+	if (deleted.length > 0) await run.database.erase(merging(deleted));
 }
 
 export async function pushRecord(run, table, local) {
