@@ -14,7 +14,12 @@ export default {
 	icon: './assets/icon/icon.png',
 	userInterfaceStyle: 'dark',
 	backgroundColor: COLORS.background,
-	ios: { bundleIdentifier: identifier, supportsTablet: true },
+	ios: {
+		bundleIdentifier: identifier,
+		supportsTablet: true,
+		// A phone restored from its own backup must get its records with the account that they belong to.
+		infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+	},
 	android: {
 		package: identifier,
 		adaptiveIcon: { foregroundImage: './assets/icon/mark.png', backgroundColor: COLORS.background },

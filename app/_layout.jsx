@@ -8,15 +8,19 @@ import { PortalHost } from '@rn-primitives/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { lateView } from '@/components/lateView';
+import SplashEnd from '@/components/SplashEnd';
 import { Page } from '@/components/ui/screen';
 import { ReadFailure } from '@/components/ui/states';
 import { COLORS } from '@/constants/theme';
 import { createQueryClient } from '@/hooks/queryClient';
+
+preventAutoHideAsync();
 
 const Background = lateView('Background', { unseen: true });
 
@@ -62,6 +66,7 @@ export default function RootLayout() {
 						<Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
 					))}
 				</Stack>
+				<SplashEnd />
 				<Background />
 				<PortalHost />
 				<StatusBar style="light" />

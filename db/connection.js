@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { claimDatabase } from '@/device/databaseAccess';
+import { createTurns } from '@/lib/tasks';
 
 import { migrate } from './migrations';
 
@@ -45,19 +46,19 @@ async function inTransaction(sql, task) {
 	}
 }
 
+// This needs free space, and a delete on a full disk must still stand and free its photos. Its rows
+// are blanked already, and the next delete tries again.
+const rewriteFile = (sql) =>
+	sql.execAsync('VACUUM').catch((error) => console.warn('The database was not rewritten.', error));
+
 /**
  * One connection on which tasks take turns, because expo-sqlite's own transactions may overlap.
  * It opens on first use, and again after a failure. A task must not wait for another task.
  */
 export function createDatabase({ name = DATABASE_NAME, now = Date.now, newId = randomUUID } = {}) {
 	let sql;
-	let lastTurn = Promise.resolve();
-
-	function takeTurn(task) {
-		const result = lastTurn.then(async () => task((sql ??= await open(name))));
-		lastTurn = Promise.allSettled([result]);
-		return result;
-	}
+	const inTurn = createTurns();
+	const takeTurn = (task) => inTurn(async () => task((sql ??= await open(name))));
 
 	return {
 		now,
@@ -68,13 +69,13 @@ export function createDatabase({ name = DATABASE_NAME, now = Date.now, newId = r
 		erase: (task) =>
 			takeTurn(async () => {
 				const result = await inTransaction(sql, task);
-				await sql.execAsync('VACUUM');
+				await rewriteFile(sql);
 				return result;
 			}),
-		async close() {
-			await lastTurn;
-			await sql?.closeAsync();
-			sql = undefined;
-		},
+		close: () =>
+			inTurn(async () => {
+				await sql?.closeAsync();
+				sql = undefined;
+			}),
 	};
 }

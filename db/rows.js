@@ -1,3 +1,4 @@
+import { inBatches } from '@/lib/tasks';
 import { foldText } from '@/lib/text';
 import { nextUpdatedAt } from '@/lib/versions';
 
@@ -42,8 +43,7 @@ export async function putRecords(sql, table, records) {
 		...(searched ? [searchTextOf(record)] : []),
 	];
 
-	for (let start = 0; start < records.length; start += ROWS_PER_INSERT) {
-		const batch = records.slice(start, start + ROWS_PER_INSERT);
+	for (const batch of inBatches(records, ROWS_PER_INSERT)) {
 		await sql.runAsync(
 			`INSERT OR REPLACE INTO ${table} (${columns}) VALUES ${batch.map(() => placeholders)}`,
 			batch.flatMap(valuesOf),

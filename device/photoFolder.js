@@ -1,17 +1,13 @@
 // What the photo store and its web twin have in common.
+import { createTurns } from '@/lib/tasks';
+
 export const FOLDER = 'photos';
 
 /** Relative to the app's own folder, because iOS moves that folder when the app is updated. */
 export const pathFor = (id) => `${FOLDER}/${id}.jpg`;
 
-let lastTurn = Promise.resolve();
-
 /**
  * Storing a file with its row, and sweeping files that have none, take turns here, so that a sweep
  * never sees a photo half added. A task must not wait for another task.
  */
-export function exclusively(task) {
-	const result = lastTurn.then(task);
-	lastTurn = Promise.allSettled([result]);
-	return result;
-}
+export const exclusively = createTurns();

@@ -40,7 +40,6 @@ export function findRepeat({ type, zone, entries }, today) {
 		spans,
 		dates: shown.map(({ date }) => date),
 		total: shown.reduce(addToTotal, emptyTotal()),
-		seriesCount: entries.length,
 	};
 }
 

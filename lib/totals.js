@@ -20,8 +20,7 @@ const approximately = (figure, estimated) =>
 	needsAbout(figure, estimated) ? `about ${figure}` : figure;
 
 /** "about 7.00 mSv" when any of it is estimated, otherwise "7.00 mSv". */
-export const formatTotal = (total) =>
-	approximately(formatUnits(total.units), total.estimatedUnits > 0);
+const formatTotal = (total) => approximately(formatUnits(total.units), total.estimatedUnits > 0);
 
 /** One exam's dose, with "about" when it is estimated. */
 export const formatExamDose = ({ doseMSv, doseSource }) =>

@@ -5,7 +5,8 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText, Notice } from '@/components/ui/notice';
-import { goBack, ScrollBody } from '@/components/ui/screen';
+import { goBack } from '@/components/ui/navigation';
+import { ScrollBody } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';

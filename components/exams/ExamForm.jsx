@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { FormSheet, useFormSheet } from '@/components/ui/form-sheet';
 import { TickIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
-import { goBack } from '@/components/ui/screen';
+import { goBack } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/text';
 import { useSaveExam } from '@/hooks/useExams';
 import { useToday } from '@/hooks/useToday';

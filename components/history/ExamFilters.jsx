@@ -31,7 +31,7 @@ export default function ExamFilters({ filters, onChange, onSearchFocus, count, t
 		<View className="gap-2 px-4">
 			<View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
 				<Heading variant="header">Exams</Heading>
-				<Text role="status" aria-live="polite" variant="secondary" className="grow">
+				<Text role="status" accessibilityLiveRegion="polite" variant="secondary" className="grow">
 					{count < total ? `${withThousands(count)} of ` : ''}
 					{countOf(total, 'exam')}
 				</Text>

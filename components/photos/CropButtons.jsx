@@ -35,7 +35,7 @@ export default function CropButtons({ frame, onChange }) {
 			/>
 			<View className="flex-row items-center rounded-card border border-border bg-card">
 				<IconButton label="Trim less" icon={LessIcon} onPress={() => trim(-STEP)} />
-				<Text role="status" aria-live="polite" className="flex-1 text-center text-sm">
+				<Text role="status" accessibilityLiveRegion="polite" className="flex-1 text-center text-sm">
 					{describe(frame, edge)}
 				</Text>
 				<IconButton label="Trim more" icon={AddIcon} onPress={() => trim(STEP)} />

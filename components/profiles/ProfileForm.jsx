@@ -5,7 +5,7 @@ import { DeleteButton } from '@/components/ui/delete-button';
 import { FormSheet, useFormSheet } from '@/components/ui/form-sheet';
 import { optionsOf } from '@/components/ui/picker';
 import { PickerField } from '@/components/ui/picker-field';
-import { goBack } from '@/components/ui/screen';
+import { goBack } from '@/components/ui/navigation';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { SEX_LABELS } from '@/constants/profiles';

@@ -7,6 +7,7 @@ import { DateField } from '@/components/ui/date-field';
 import { useFormSheet } from '@/components/ui/form-sheet';
 import { ShareIcon } from '@/components/ui/icons';
 import { ErrorText, Notice } from '@/components/ui/notice';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { ScrollBody } from '@/components/ui/screen';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
@@ -15,8 +16,6 @@ import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/lib/dates';
 import { countInRange, describeSelection, wholeRange } from '@/lib/shareRange';
 import { BOTH_DATES, shareDateRange, shareFormSchema } from '@/schemas/ShareForm';
-
-import ShareProgress from './ShareProgress';
 
 /** What will be shared, or why nothing can be. It follows the form as that is typed. */
 function Selection({ schema, values, days }) {
@@ -67,7 +66,13 @@ export default function ShareChoices({ profile, days }) {
 					busy={busy}
 					onPress={() => submit(setLastName)}
 				/>
-				{percent === null ? null : <ShareProgress percent={percent} />}
+				{percent === null ? null : (
+					<ProgressBar
+						label="Building the archive"
+						caption={`Building the archive: ${percent}%`}
+						percent={percent}
+					/>
+				)}
 				<ErrorText>{failure && `Nothing was shared. ${failure.message}`}</ErrorText>
 				{downloaded ? <Notice message={`Look for ${lastName} in your downloads.`} /> : null}
 			</ScrollBody>

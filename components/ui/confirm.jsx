@@ -1,9 +1,9 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from './button';
-import { DialogHost } from './dialog-host';
+import { DialogLayer } from './dialog-layer';
 import { ErrorText } from './notice';
 import { Text } from './text';
 
@@ -23,46 +23,37 @@ export function Confirm({
 	error,
 	children,
 }) {
+	useEffect(() => Keyboard.dismiss(), []);
 	return (
 		<AlertDialog.Root open onOpenChange={onCancel} style={{ position: 'absolute' }}>
-			<AlertDialog.Portal hostName={use(DialogHost)}>
-				<AlertDialog.Overlay asChild>
-					<View className="absolute inset-0 z-50 bg-scrim/70 web:fixed">
-						<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-							<ScrollView
-								keyboardShouldPersistTaps="handled"
-								contentContainerClassName="grow items-center justify-center p-5"
-							>
-								<AlertDialog.Content asChild>
-									<View className="w-full max-w-dialog gap-3 rounded-card border border-border bg-background p-5">
-										<AlertDialog.Title asChild>
-											<Text variant="header">{title}</Text>
-										</AlertDialog.Title>
-										<AlertDialog.Description asChild>
-											<Text className="text-muted">{message}</Text>
-										</AlertDialog.Description>
-										{children}
-										<ErrorText>{error?.message}</ErrorText>
-										<View className="mt-1 flex-row flex-wrap gap-3">
-											<AlertDialog.Cancel asChild>
-												<Button label={cancelLabel} variant="secondary" className="grow" />
-											</AlertDialog.Cancel>
-											<Button
-												label={confirmLabel}
-												variant="destructive"
-												className="grow"
-												busy={busy}
-												disabled={disabled}
-												onPress={onConfirm}
-											/>
-										</View>
-									</View>
-								</AlertDialog.Content>
-							</ScrollView>
-						</KeyboardAvoidingView>
+			{/* A dialog with a text box stays at the top, clear of the keyboard. */}
+			<DialogLayer onClose={onCancel} atTop={Boolean(children)}>
+				<AlertDialog.Content asChild>
+					<View className="w-full max-w-dialog gap-3 rounded-card border border-border bg-background p-5">
+						<AlertDialog.Title asChild>
+							<Text variant="header">{title}</Text>
+						</AlertDialog.Title>
+						<AlertDialog.Description asChild>
+							<Text className="text-muted">{message}</Text>
+						</AlertDialog.Description>
+						{children}
+						<ErrorText>{error?.message}</ErrorText>
+						<View className="mt-1 flex-row flex-wrap gap-3">
+							<AlertDialog.Cancel asChild>
+								<Button label={cancelLabel} variant="secondary" className="grow" />
+							</AlertDialog.Cancel>
+							<Button
+								label={confirmLabel}
+								variant="destructive"
+								className="grow"
+								busy={busy}
+								disabled={disabled}
+								onPress={onConfirm}
+							/>
+						</View>
 					</View>
-				</AlertDialog.Overlay>
-			</AlertDialog.Portal>
+				</AlertDialog.Content>
+			</DialogLayer>
 		</AlertDialog.Root>
 	);
 }

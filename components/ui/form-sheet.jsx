@@ -3,13 +3,13 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { guardBrowserExits } from '@/device/browserExits';
 
 import { Confirm } from './confirm';
 import { ErrorText } from './notice';
-import { goBack, ScrollBody } from './screen';
+import { goBack } from './navigation';
+import { ScrollBody } from './screen';
 import { Sheet } from './sheet';
 
 /**
@@ -74,7 +74,6 @@ function DiscardGuard({ isFinished }) {
 
 	usePreventRemove(isDirty, ({ data: { action } }) => {
 		if (isFinished()) return navigation.dispatch(action);
-		Keyboard.dismiss();
 		setHeldAction(action);
 	});
 	useEffect(() => (isDirty ? guardBrowserExits(goBack) : undefined), [isDirty]);

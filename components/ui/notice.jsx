@@ -6,10 +6,10 @@ import { COLORS } from '@/constants/theme';
 import { InfoIcon } from './icons';
 import { Text } from './text';
 
-// VoiceOver has no live regions, so it has to be told.
+// A browser reads out alerts and live regions as they appear. A phone has to be told.
 function useAnnouncement(message) {
 	useEffect(() => {
-		if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+		if (message && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(message);
 	}, [message]);
 }
 
@@ -18,7 +18,7 @@ export function ErrorText({ children: message, className }) {
 	useAnnouncement(message);
 	if (!message) return null;
 	return (
-		<Text role="alert" aria-live="assertive" className={['text-sm text-destructive', className]}>
+		<Text role="alert" className={['text-sm text-destructive', className]}>
 			{message}
 		</Text>
 	);
@@ -28,7 +28,7 @@ export function ErrorText({ children: message, className }) {
 export function Notice({ message, icon: Icon = InfoIcon, children }) {
 	useAnnouncement(message);
 	return (
-		<View role="status" aria-live="polite" className="gap-2 rounded-card bg-primary-wash p-3">
+		<View role="status" className="gap-2 rounded-card bg-primary-wash p-3">
 			<View className="flex-row gap-2">
 				<Icon size={20} color={COLORS['primary-soft']} />
 				<Text className="flex-1 text-sm">{message}</Text>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,13 +5,8 @@ import { classNames } from '@/lib/classNames';
 
 import { IconButton } from './button';
 import { BackIcon } from './icons';
+import { goBack } from './navigation';
 import { Heading } from './text';
-
-/** Goes back, or to `fallback` when the screen was opened by a link and nothing is behind it. */
-export function goBack(fallback = '/') {
-	if (router.canGoBack()) router.back();
-	else router.replace(fallback);
-}
 
 /** What every scrolling view needs in order to stay usable with the keyboard open. */
 export const KEYBOARD_SCROLL_PROPS = {

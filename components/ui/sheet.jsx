@@ -5,9 +5,10 @@ import { Platform, View } from 'react-native';
 import { COLORS } from '@/constants/theme';
 
 import { IconButton } from './button';
-import { DialogHost } from './dialog-host';
+import { DialogHost } from './dialog-layer';
 import { CloseIcon, SaveIcon } from './icons';
-import { goBack, Page } from './screen';
+import { goBack } from './navigation';
+import { Page } from './screen';
 import { Heading } from './text';
 
 /** A modal route: close, title and, with `onSave`, a tick that no keyboard can hide. */

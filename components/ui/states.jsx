@@ -6,7 +6,7 @@ import { Button } from './button';
 import { ErrorText } from './notice';
 import { Heading, Text } from './text';
 
-export function Skeleton() {
+function Skeleton() {
 	return (
 		<View role="progressbar" aria-label="Loading" className="gap-1.5 p-4">
 			<View className="h-24 rounded-card bg-card" />

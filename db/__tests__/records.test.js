@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { SQLiteDatabase } from 'expo-sqlite';
 import fc from 'fast-check';
 
 import { NO_FILTERS, yearPeriod } from '@/lib/examFilters';
@@ -79,6 +80,21 @@ describe('deleting a person', () => {
 			{ notes: null, count: 300, deleted: 300 },
 			{ notes: 'Kept', count: 300, deleted: 0 },
 		]);
+	});
+
+	test('stands even if the disk is too full to rewrite the file', async () => {
+		const lena = await storePerson();
+		const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+		const { execAsync } = SQLiteDatabase.prototype;
+		jest.spyOn(SQLiteDatabase.prototype, 'execAsync').mockImplementation(function (source) {
+			return source === 'VACUUM'
+				? Promise.reject(new Error('disk full'))
+				: execAsync.call(this, source);
+		});
+		await eraseProfile(database, lena.id);
+		expect(await listProfiles(database, TODAY)).toEqual([]);
+		expect(warn).toHaveBeenCalledTimes(1);
+		jest.restoreAllMocks();
 	});
 
 	test('deletes nothing if any step fails', async () => {
