@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ADULT_FACTORS_NOTE } from '@/constants/wording';
 import { localDay } from '@/lib/dates';
@@ -91,4 +91,15 @@ test('“Same exam again” copies what, where and why, never the dose or notes'
 	await tap(/^Previous/);
 	expect(await see('Normal')).toBeOnTheScreen();
 	expect(screen.queryByText(/^Previous/)).toBeNull();
+});
+
+test('the second half of a double tap does not press what the first half opened', async () => {
+	await launch(`/person/${(await storePerson()).id}/edit`);
+	const touchAt = (timestamp) => ({ nativeEvent: { timestamp, pageX: 235, pageY: 472 } });
+	fireEvent.press(await control('button', 'Delete person'), touchAt(1000));
+	fireEvent.press(await control('button', 'Delete'), touchAt(1150));
+	fireEvent.press(await control('button', 'Cancel'), touchAt(2000));
+	await waitFor(() => expect(screen.queryByText('Delete Lena?')).toBeNull());
+	expect(await selectAll('SELECT name FROM profiles')).toEqual([{ name: 'Lena' }]);
+	expect(await labelled('Name')).toHaveDisplayValue('Lena');
 });

@@ -100,6 +100,17 @@ test('filters and scroll position survive a visit to an exam', async ({ app, pag
 	await expect(app.control('combobox', 'Filter by type')).toHaveText('CT scan');
 });
 
+test('every exam is listed after each change of filter', async ({ app, page }) => {
+	const twelve = (type) =>
+		Array.from({ length: 12 }, (_, index) => ({ type, date: `${2000 + index}-01-01` }));
+	await app.startWith(PATIENT, [...twelve('CT'), ...twelve('MRI')]);
+	for (const type of ['CT scan', 'MRI', 'CT scan']) {
+		await app.tap(`${type}: 12 exams`);
+		await scrollUntil(page, app.button(new RegExp(`^${type}, Thorax, 1 Jan 2000`)));
+	}
+	await expect(app.button(/^CT scan, Thorax, 1 Jan 2000/)).toBeInViewport();
+});
+
 test('a long list reaches its oldest exam with few rows drawn, clear of the add button', async ({
 	app,
 	page,

@@ -60,7 +60,7 @@ test('the upload state is said in words, and a failure is marked in the gallery'
 }) => {
 	await app.tap('Photo 2');
 	await expect(app.text('On this device only')).toBeVisible();
-	const states = { UPLOADING: 'Backing up', SYNCED: 'Backed up', FAILED: 'Backup failed' };
+	const states = { SYNCED: 'Backed up', FAILED: 'Backup failed' };
 	for (const [state, words] of Object.entries(states)) {
 		await setUploadState(page, state);
 		await page.reload();

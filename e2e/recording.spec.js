@@ -23,6 +23,9 @@ test('today’s exam takes 6 taps from the dashboard, and a follow-up 2 more', a
 	await app.saveExam();
 	await expect(app.button(/^Previous/)).toBeVisible();
 	expect(await tapsSoFar(page)).toBe(8);
+
+	await app.tap('Back');
+	await expect(app.group('Lifetime')).toContainText('3 exams');
 });
 
 test('a backlog: find by name, save, and go on with the facility kept', async ({ app }) => {
@@ -43,7 +46,8 @@ test('a backlog: find by name, save, and go on with the facility kept', async ({
 	await expect(app.textbox('Facility')).toHaveValue('Hôpital Saint-Éloi');
 	await expect(app.textbox('Reason')).toHaveValue('');
 	await expect(app.textbox('Find exam')).toHaveValue('');
-	await app.tap('Close');
+	await app.saveExam();
+	await app.tap('Back');
 	await expect(app.group('Lifetime')).toContainText('2 exams');
 });
 
@@ -85,6 +89,31 @@ test.describe('the dose field', () => {
 		await expect(app.group('Dose preview')).toContainText('6.10 mSv');
 	});
 
+	test('keeps its question and the preview in view while typing', async ({ app, page }) => {
+		await page.setViewportSize({ width: 390, height: 560 });
+		await app.textbox('Dose value').pressSequentially('12');
+		await expect(app.text('Could it be the CTDIvol')).toBeInViewport({ ratio: 1 });
+		await expect(app.group('Dose preview')).toBeInViewport({ ratio: 1 });
+	});
+
+	test('gets its DLP back when the type returns to CT', async ({ app }) => {
+		await app.fill('Dose value', '430');
+		for (const type of ['MRI', 'Radiography', 'CT scan']) await app.pick('Type', type);
+		await expect(app.group('Dose preview')).toContainText('6.02 mSv, calculated');
+	});
+
+	test('is not changed by a double tap on a zone', async ({ app }) => {
+		await app.fill('Dose value', '430');
+		for (const [zone, dose] of [
+			['Neck', '2.54'],
+			['Abdomen', '6.45'],
+		]) {
+			await app.tap('Zone', 'combobox');
+			await app.control('option', zone).dblclick({ delay: 60 });
+			await expect(app.group('Dose preview')).toContainText(`${dose} mSv, calculated`);
+		}
+	});
+
 	test('an edit that does not touch the dose leaves it unchanged', async ({ app }) => {
 		await app.fill('Dose value', '2,156');
 		await app.tap(/^2\.156 mGy/);
@@ -115,6 +144,35 @@ test('a double tap on Save makes one exam, and leads to it', async ({ app }) => 
 	await app.button('Save').dblclick();
 	await app.tap('Back');
 	await expect(app.group('Lifetime')).toContainText('1 exam');
+});
+
+test('a double tap on Delete person does not answer the question that it opens', async ({
+	app,
+	page,
+}) => {
+	await app.startWith({}, [{}]);
+	await app.tap('Edit person');
+	await app.tap('Delete person');
+	await app.button('Delete').hover();
+	await page.mouse.down({ clickCount: 2 });
+	await page.mouse.up({ clickCount: 2 });
+	await app.tap('Cancel');
+	await page.goto('/');
+	await expect(app.button(/^Lena/)).toContainText('1 exam');
+});
+
+test('a found name keeps its caveat, and never stays as the reason of another exam', async ({
+	app,
+}) => {
+	await app.startWith({}, [{ reason: 'Mammogram' }]);
+	await app.tap(/^Latest/);
+	await expect(app.group('Dose')).toContainText('0.4 mSv');
+	await app.tap('Same exam again');
+	await app.fill('Find exam', 'CT head w/o contrast');
+	await app.tap(/^Head CT/);
+	await expect(app.textbox('Reason')).toHaveValue('Head CT');
+	await app.pick('Type', 'MRI');
+	await expect(app.textbox('Reason')).toHaveValue('');
 });
 
 test('the browser’s back button asks before typed text is lost', async ({ app, page }) => {

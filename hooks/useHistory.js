@@ -13,7 +13,7 @@ import { profileQuery } from './useProfiles';
 import { recordKey } from './useRecords';
 
 // One screenful, so that a filter's answer is drawn before the rows below it.
-const FIRST_PAGE = { offset: 0, limit: 5 };
+export const FIRST_PAGE_SIZE = 5;
 
 const seriesQuery = (profileId) => ({
 	queryKey: recordKey('series', profileId),
@@ -25,7 +25,7 @@ const seriesQuery = (profileId) => ({
 const examListQuery = (profileId, filters) => ({
 	queryKey: recordKey('examList', profileId, filters),
 	queryFn: ({ pageParam }) => listExams(database, profileId, filters, pageParam),
-	initialPageParam: FIRST_PAGE,
+	initialPageParam: { offset: 0, limit: FIRST_PAGE_SIZE },
 	// Pages double, so that rereading a long list after a write takes only a few queries.
 	getNextPageParam: ({ count }, pages, { offset, limit }) =>
 		offset + limit < count ? { offset: offset + limit, limit: limit * 2 } : undefined,

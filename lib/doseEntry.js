@@ -140,8 +140,10 @@ export function doseDoubt({ text, mode, value, type, zone }) {
 		FAR_ABOVE.timesTypical,
 	);
 	if (dose.lessThanOrEqualTo(Decimal.max(usualHighest, FAR_ABOVE.leastMSv))) return null;
+	const suspects =
+		type === 'CT' ? 'Is it the CTDIvol, in mGy, or in µSv?' : 'Does the report say µSv?';
 	return {
-		message: `${value} mSv is well above the typical value for this exam. Does the report say µSv?`,
+		message: `${value} mSv is well above the typical value for this exam. ${suspects}`,
 		fix: { label: `Use ${value} µSv`, text: `${unambiguousText(value, () => true)} µSv` },
 	};
 }

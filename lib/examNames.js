@@ -12,7 +12,7 @@ const TYPE_WORDS = {
 
 /** Words that reports add to a name without changing how it is filed. */
 const IGNORED_WORDS =
-	`a an and of the with without w wo for to my left right both bilateral contrast
+	`a an and of the with without w o wo for to my left right both bilateral contrast
 	scan exam examination test study imaging view views ap pa lateral
 	de du des d l la le et avec sans injection gauche droit droite`.split(/\s+/);
 
@@ -71,4 +71,12 @@ export function findExamNames(query) {
 	return found.length === 0 && mayBecomeIgnored && required.length > 1
 		? rankedMatches(required.slice(0, -1), hints)
 		: found;
+}
+
+export const examNamed = (name) => examNames.find((exam) => exam.name === name);
+
+/** The caveat of the exam with exactly this name, if it is still filed under its type and zone. */
+export function caveatOf(name, { type, zone }) {
+	const named = examNamed(name);
+	return named && named.type === type && named.zone === zone ? named.caveat : null;
 }

@@ -1,6 +1,9 @@
+import { use, useRef } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { BringToTop } from '@/components/ui/form-sheet';
 import { Field, Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -50,7 +53,8 @@ function useOffers({ mode, type, text, reading }) {
 	if (UNCONVERTIBLE_CAUSES.includes(reading.cause)) {
 		return [{ label: 'Use the estimate, and keep this in Notes', onPress: keepInNotes }];
 	}
-	if (reading.cause !== 'other mode') return [];
+	const fitsAsDlp = type === 'CT' && reading.cause === 'range' && readDoseEntry(text, 'DLP').value;
+	if (reading.cause !== 'other mode' && !fitsAsDlp) return [];
 	if (mode === 'DLP')
 		return [{ label: 'Use it as the effective dose', onPress: () => switchMode('EFFECTIVE') }];
 	const label = type === 'CT' ? 'Use it as the DLP' : 'Make this a CT scan with that DLP';
@@ -62,6 +66,8 @@ export default function DoseValue({ mode }) {
 	const { field, fieldState } = useController({ name: `dose.${mode}` });
 	const [type, zone] = useWatch({ name: ['type', 'zone'] });
 	const text = field.value;
+	const box = useRef(null);
+	const bringToTop = use(BringToTop);
 	const reading = readDoseEntry(text, mode);
 	const offers = useOffers({ mode, type, text, reading });
 
@@ -76,7 +82,7 @@ export default function DoseValue({ mode }) {
 		doseDoubt({ text, mode, value: reading.value, type, zone });
 
 	return (
-		<>
+		<View ref={box} collapsable={false} className="gap-3">
 			<Field
 				label={`Dose value (${mode === 'DLP' ? 'DLP, ' : ''}${DOSE_UNITS[mode]})`}
 				error={error}
@@ -92,6 +98,8 @@ export default function DoseValue({ mode }) {
 					multiline
 					rows={Math.min(text.split('\n').length, MOST_LINES)}
 					submitBehavior="blurAndSubmit"
+					// So that its questions and the preview are in view while the user types.
+					onFocus={() => bringToTop(box.current)}
 					{...inputPropsOf(field)}
 				/>
 				{hint ? <Text variant="secondary">{hint}</Text> : null}
@@ -110,6 +118,6 @@ export default function DoseValue({ mode }) {
 					) : null}
 				</Notice>
 			) : null}
-		</>
+		</View>
 	);
 }

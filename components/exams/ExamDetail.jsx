@@ -5,6 +5,7 @@ import PhotoGallery from '@/components/photos/PhotoGallery';
 import { Button, IconButton } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/delete-button';
 import { AgainIcon, EditIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
 import { goBack } from '@/components/ui/navigation';
 import { Screen, ScrollBody } from '@/components/ui/screen';
@@ -15,6 +16,7 @@ import { formatAge } from '@/lib/age';
 import { formatDay } from '@/lib/dates';
 import { doseWorking } from '@/lib/dose';
 import { examTitle } from '@/lib/examLabels';
+import { caveatOf } from '@/lib/examNames';
 import { isChildhoodDose } from '@/lib/history';
 
 import BenefitNote from './BenefitNote';
@@ -35,6 +37,7 @@ function Fact({ label, children }) {
 
 export default function ExamDetail({ exam, profile }) {
 	const erase = useEraseExam();
+	const caveat = exam.doseSource === 'ESTIMATED' && caveatOf(exam.reason, exam);
 	const dashboard = `/person/${profile.id}`;
 
 	function leave() {
@@ -69,6 +72,7 @@ export default function ExamDetail({ exam, profile }) {
 				<Panel title="Dose" className="gap-2">
 					<ExamDose exam={exam} variant="figure" />
 					<Text className="text-sm">{doseWorking(exam)}</Text>
+					{caveat ? <Notice message={caveat} /> : null}
 					<BenefitNote adultFactors={isChildhoodDose(profile.birthDate, exam)} />
 				</Panel>
 				<PhotoGallery key={exam.id} examId={exam.id} />

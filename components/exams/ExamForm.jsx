@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { FormSheet, useFormSheet } from '@/components/ui/form-sheet';
 import { TickIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
-import { goBack } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/text';
 import { useSaveExam } from '@/hooks/useExams';
 import { useToday } from '@/hooks/useToday';
@@ -28,7 +27,7 @@ export default function ExamForm({ profile, exam, earlierExam }) {
 		[profile.birthDate, today],
 	);
 	const schema = useMemo(() => examFormSchema(dateRange), [dateRange]);
-	const { mutateAsync: saveExam } = useSaveExam();
+	const { mutateAsync: saveExam, isPending } = useSaveExam();
 	const [lastSaved, setLastSaved] = useState(null);
 
 	const sheet = useFormSheet({
@@ -40,8 +39,12 @@ export default function ExamForm({ profile, exam, earlierExam }) {
 		topFields: ['type', 'zone'],
 	});
 
-	const showExam = ({ id }) =>
-		sheet.leave(() => (exam ? goBack(`/exam/${id}`) : router.replace(`/exam/${id}`)));
+	// An exam's screen that is already behind the form is reused, so Back always leads to the list.
+	const showExam = ({ id }) => sheet.leave(() => router.dismissTo(`/exam/${id}`));
+
+	// After "Save and add another", an untouched form means that the last report is done.
+	const { isDirty } = sheet.form.formState;
+	const save = () => (lastSaved && !isDirty ? showExam(lastSaved) : sheet.submit(showExam));
 
 	function startAnother(saved) {
 		Keyboard.dismiss();
@@ -51,14 +54,14 @@ export default function ExamForm({ profile, exam, earlierExam }) {
 	}
 
 	return (
-		<FormSheet sheet={sheet} title={exam ? 'Edit exam' : 'New exam'} onSaved={showExam}>
+		<FormSheet sheet={sheet} title={exam ? 'Edit exam' : 'New exam'} onSave={save}>
 			<Text variant="secondary" className="-mt-2 text-center">
 				For {profile.name}
 			</Text>
 			{lastSaved ? (
 				<Notice
 					icon={TickIcon}
-					message={`Saved: ${examTitle(lastSaved)}, ${formatDay(lastSaved.date)}, ${formatExamDose(lastSaved)}. Ready for the next one.`}
+					message={`Saved: ${examTitle(lastSaved)}, ${formatDay(lastSaved.date)}, ${formatExamDose(lastSaved)}. ${lastSaved.date === today ? 'Ready for the next one.' : 'The date is today again, so change it for the next report.'}`}
 				/>
 			) : null}
 			<ExamFields
@@ -71,6 +74,7 @@ export default function ExamForm({ profile, exam, earlierExam }) {
 				<Button
 					label="Save and add another"
 					variant="secondary"
+					busy={isPending}
 					onPress={() => sheet.submit(startAnother)}
 				/>
 			)}

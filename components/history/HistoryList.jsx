@@ -6,7 +6,7 @@ import { ADD_BUTTON_CLEARANCE } from '@/components/ui/add-button';
 import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/screen';
 import { ReadFailure } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useExamList } from '@/hooks/useHistory';
+import { FIRST_PAGE_SIZE, useExamList } from '@/hooks/useHistory';
 import { yearOf } from '@/lib/dates';
 import { NO_FILTERS } from '@/lib/examFilters';
 import { isRepeated } from '@/lib/repetition';
@@ -15,57 +15,51 @@ import ExamFilters from './ExamFilters';
 import ExamRow from './ExamRow';
 import Overview from './Overview';
 
-const keyOf = ({ exam }) => exam.id;
+// Every item is `{ key, view }`. The overview is an item too, and not the list's header: on the web
+// the list leaves its header out of its estimates, and under a tall one it stops drawing rows.
+const renderItem = ({ item }) => item.view;
 
-const rowsOf = (exams = [], repeats) =>
+const examItems = (exams = [], repeats) =>
 	exams.map((exam, index) => ({
-		exam,
-		repeated: isRepeated(exam, repeats),
-		startsYear: index === 0 || yearOf(exam.date) !== yearOf(exams[index - 1].date),
+		key: exam.id,
+		view: (
+			<ExamRow
+				exam={exam}
+				repeated={isRepeated(exam, repeats)}
+				startsYear={index === 0 || yearOf(exam.date) !== yearOf(exams[index - 1].date)}
+			/>
+		),
 	}));
 
-// The list's own onEndReached stays silent when two results happen to be equally tall.
-function WhenDrawn({ action }) {
+// This asks for the next page, since onEndReached stays silent when two results are equally tall.
+function ListEnd({ query: { data, error, refetch, hasNextPage, isFetching, fetchNextPage } }) {
+	const wantsMore = hasNextPage && !isFetching && !error;
 	useEffect(() => {
-		action();
-	}, [action]);
-	return null;
-}
+		if (wantsMore) fetchNextPage();
+	}, [wantsMore, data, fetchNextPage]);
 
-function ListEnd({ error, count, onRetry }) {
-	if (error) return <ReadFailure error={error} onRetry={onRetry} />;
-	return count === 0 ? (
-		<Text className="p-6 text-center text-muted">No exam matches. Try fewer filters.</Text>
-	) : null;
+	if (error) return <ReadFailure error={error} onRetry={refetch} />;
+	return (
+		<Text className="p-6 text-center text-muted">
+			{data?.count === 0 ? 'No exam matches. Try fewer filters.' : null}
+		</Text>
+	);
 }
 
 /** The overview, the filters and the exams, as one list that draws only the rows near the screen. */
 export default function HistoryList({ profileId, ...overview }) {
 	const { repeats, lifetime } = overview.summary;
 	const [filters, setFilters] = useState(NO_FILTERS);
-	const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useExamList(
-		profileId,
-		filters,
-	);
-	const rows = useMemo(() => rowsOf(data?.exams, repeats), [data, repeats]);
-	const lastBeforeMore = hasNextPage && !isFetching && !error ? rows.length - 1 : -1;
-	const renderRow = useCallback(
-		({ item, index }) => (
-			<>
-				<ExamRow {...item} />
-				{index === lastBeforeMore ? <WhenDrawn action={fetchNextPage} /> : null}
-			</>
-		),
-		[lastBeforeMore, fetchNextPage],
-	);
+	const query = useExamList(profileId, filters);
+	const exams = useMemo(() => examItems(query.data?.exams, repeats), [query.data, repeats]);
 
-	// The filters and rows start below a phone's screen, so the overview is painted before them.
-	const listDrawn = useDeferredValue(true, false);
 	const list = useRef(null);
 	const filtersTop = useRef(0);
 	const [leastHeight, setLeastHeight] = useState(0);
 	const { height: screenHeight } = useWindowDimensions();
 	const { bottom } = useSafeAreaInsets();
+	// The rest starts below a phone's screen, so the overview is painted before it.
+	const overviewPainted = useDeferredValue(true, false);
 
 	function measureOverview({ nativeEvent: { layout } }) {
 		// A screen behind another has no height on the web, and must keep its scroll position.
@@ -88,33 +82,38 @@ export default function HistoryList({ profileId, ...overview }) {
 		[showList],
 	);
 
-	const header = (
-		<>
-			<View onLayout={measureOverview}>
-				<Overview {...overview} onFilter={listOnly} />
-			</View>
-			{listDrawn ? (
+	const head = [
+		{
+			key: 'overview',
+			view: (
+				<View onLayout={measureOverview}>
+					<Overview {...overview} onFilter={listOnly} />
+				</View>
+			),
+		},
+		{
+			key: 'filters',
+			view: (
 				<ExamFilters
 					filters={filters}
 					onChange={change}
 					onSearchFocus={showList}
-					count={data?.count}
+					count={query.data?.count}
 					total={lifetime.count}
 				/>
-			) : null}
-		</>
-	);
+			),
+		},
+	];
+	const end = { key: `after ${exams.length}`, view: <ListEnd query={query} /> };
 
 	return (
 		<FlatList
 			ref={list}
-			data={listDrawn ? rows : []}
-			keyExtractor={keyOf}
-			renderItem={renderRow}
+			data={overviewPainted ? [...head, ...exams, end] : head.slice(0, 1)}
+			renderItem={renderItem}
 			strictMode
-			ListHeaderComponent={header}
-			ListFooterComponent={<ListEnd error={error} count={data?.count} onRetry={refetch} />}
-			initialNumToRender={1}
+			// These stay drawn however far the list is scrolled.
+			initialNumToRender={head.length + FIRST_PAGE_SIZE}
 			maxToRenderPerBatch={5}
 			windowSize={5}
 			// On Android this would drop the focus of the search box when the list changes under it.

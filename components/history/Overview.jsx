@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import BenefitNote from '@/components/exams/BenefitNote';
 import DoseFigure from '@/components/exams/DoseFigure';
 import TypeIcon from '@/components/exams/TypeIcon';
+import { Button } from '@/components/ui/button';
+import { DownIcon } from '@/components/ui/icons';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Text } from '@/components/ui/text';
 import { classNames } from '@/lib/classNames';
@@ -50,12 +52,21 @@ function Overview({ summary, latestExam, adultFactors, onFilter }) {
 			</View>
 			{latestExam ? (
 				<>
-					<MenuRow
-						title={`Latest: ${examTitle(latestExam)}`}
-						detail={whenAndWhere(latestExam)}
-						leading={<TypeIcon type={latestExam.type} />}
-						onPress={() => router.navigate(`/exam/${latestExam.id}`)}
-					/>
+					<View>
+						<MenuRow
+							title={`Latest: ${examTitle(latestExam)}`}
+							detail={whenAndWhere(latestExam)}
+							leading={<TypeIcon type={latestExam.type} />}
+							onPress={() => router.navigate(`/exam/${latestExam.id}`)}
+						/>
+						<Button
+							label="Go to the list of exams"
+							variant="plain"
+							icon={DownIcon}
+							className="-mb-3"
+							onPress={() => onFilter({})}
+						/>
+					</View>
 					{repeats.length > 0 ? <RepeatsPanel repeats={repeats} onFilter={onFilter} /> : null}
 					<YearChart years={years} onFilter={onFilter} />
 					<CountsPanel byType={byType} byZone={byZone} onFilter={onFilter} />

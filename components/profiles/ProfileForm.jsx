@@ -51,7 +51,7 @@ export default function ProfileForm({ profile, series = [] }) {
 		<FormSheet
 			sheet={sheet}
 			title={profile ? 'Edit person' : 'New person'}
-			onSaved={() => sheet.leave(goBack)}
+			onSave={() => sheet.submit(() => sheet.leave(goBack))}
 		>
 			<TextField name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
 			<DateField name="birthDate" label="Date of birth" range={birthDateRange(today)} />

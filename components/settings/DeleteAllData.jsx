@@ -10,8 +10,7 @@ import { deleteAllWording } from '@/lib/backupWording';
 const WORD = 'DELETE';
 const PROMPT = `Type ${WORD} to confirm`;
 
-function Question({ onClose }) {
-	const status = useBackupStatus();
+function Question({ status, onClose }) {
 	const deleteAll = useDeleteAllData();
 	const [typed, setTyped] = useState('');
 	// Deleting signs out, which must not reword the question while it is on screen.
@@ -24,7 +23,7 @@ function Question({ onClose }) {
 		<Confirm
 			title="Delete all data?"
 			message={message}
-			disabled={typed.trim() !== WORD}
+			disabled={!status.loaded || typed.trim() !== WORD}
 			busy={deleteAll.isPending}
 			error={failure}
 			onCancel={onClose}
@@ -44,6 +43,7 @@ function Question({ onClose }) {
 }
 
 export default function DeleteAllData() {
+	const status = useBackupStatus();
 	const [asking, setAsking] = useState(false);
 	return (
 		<>
@@ -53,7 +53,10 @@ export default function DeleteAllData() {
 				variant="destructive-outline"
 				onPress={() => setAsking(true)}
 			/>
-			{asking ? <Question onClose={() => setAsking(false)} /> : null}
+			{/* Until the status has loaded, the question cannot say whether a backup goes too. */}
+			{asking ? (
+				<Question key={status.loaded} status={status} onClose={() => setAsking(false)} />
+			) : null}
 		</>
 	);
 }

@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useCallback, useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { guardBrowserExits } from '@/device/browserExits';
@@ -11,6 +11,9 @@ import { ErrorText } from './notice';
 import { goBack } from './navigation';
 import { ScrollBody } from './screen';
 import { Sheet } from './sheet';
+
+/** Gives the fields of a form the function that scrolls a view to the top of the sheet. */
+export const BringToTop = createContext(null);
 
 /**
  * The state of a FormSheet. `save` gets the schema's output, and may reject. `topFields` are the
@@ -91,16 +94,23 @@ function DiscardGuard({ isFinished }) {
 }
 
 /** A form in a sheet. It shows a failed save, and asks before typed text is lost. */
-export function FormSheet({ sheet, title, onSaved, children }) {
-	const { form, failure, scroller, submit, isFinished } = sheet;
+export function FormSheet({ sheet, title, onSave, children }) {
+	const { form, failure, scroller, isFinished } = sheet;
+	const bringToTop = useCallback(
+		(view) =>
+			view.measureLayout(scroller.current.getInnerViewRef(), (x, y) =>
+				scroller.current.scrollTo({ y }),
+			),
+		[scroller],
+	);
 	return (
 		<FormProvider {...form}>
-			<Sheet title={title} onSave={() => submit(onSaved)}>
+			<Sheet title={title} onSave={onSave}>
 				<ErrorText className="px-5 pb-2">
 					{failure && `Not saved. What you entered is still here. ${failure.message}`}
 				</ErrorText>
 				<ScrollBody ref={scroller} className="p-5 pt-2">
-					{children}
+					<BringToTop value={bringToTop}>{children}</BringToTop>
 				</ScrollBody>
 				<DiscardGuard isFinished={isFinished} />
 			</Sheet>

@@ -1,10 +1,23 @@
+import { useId } from 'react';
 import { Pressable } from 'react-native';
 
+import { continuesTap } from '@/device/doubleTap';
 import { pressOnSpace } from '@/device/keys';
 import { classNames } from '@/lib/classNames';
 
+let lastTap = null;
+
+// The first half of a double tap may open a dialog or close a list. The second half must not press
+// whatever has appeared under the finger, which could be Delete.
+function isStray(control, touch) {
+	if (lastTap && lastTap.control !== control && continuesTap(touch, lastTap.touch)) return true;
+	lastTap = { control, touch };
+	return false;
+}
+
 /** The base of every control: large enough for a thumb, and dimmed while it is pressed. */
-export function Touchable({ role = 'button', className, ...props }) {
+export function Touchable({ role = 'button', className, onPress, ...props }) {
+	const id = useId();
 	return (
 		<Pressable
 			role={role}
@@ -13,7 +26,8 @@ export function Touchable({ role = 'button', className, ...props }) {
 				props.disabled && 'opacity-40',
 				className,
 			)}
-			{...(role !== 'button' && pressOnSpace(props.onPress))}
+			onPress={(event) => isStray(id, event?.nativeEvent ?? {}) || onPress(event)}
+			{...(role !== 'button' && !props.disabled && pressOnSpace(onPress))}
 			{...props}
 		/>
 	);

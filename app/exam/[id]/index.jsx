@@ -8,6 +8,8 @@ const ExamDetail = lateView('ExamDetail');
 export default function ExamRoute() {
 	const { id } = useLocalSearchParams();
 	return (
-		<WithExam id={id}>{(exam, profile) => <ExamDetail exam={exam} profile={profile} />}</WithExam>
+		<WithExam id={id}>
+			{(exam, profile) => <ExamDetail key={exam.id} exam={exam} profile={profile} />}
+		</WithExam>
 	);
 }

@@ -1,0 +1,2 @@
+/** Whether a click is the second half of a double click or tap. The browser counts them itself. */
+export const continuesTap = (click) => click.detail > 1;
