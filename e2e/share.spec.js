@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { openArchive } from '../testing/openArchive.js';
+import { expectUsable } from './support/access.js';
 import { storeHistory } from './support/database.js';
 import { addPhoto } from './support/photos.js';
 import { expect, test } from './support/test.js';
@@ -17,8 +16,6 @@ async function download(app, press = () => app.tap('Share archive')) {
 	await expect(app.text(`Look for ${file.suggestedFilename()} in your downloads.`)).toBeVisible();
 	return openArchive(readFileSync(await file.path()));
 }
-
-const violationsOn = async (page) => (await new AxeBuilder({ page }).analyze()).violations;
 
 test('acceptance 9: share with photos', async ({ app }) => {
 	await app.startWith({}, EXAMS);
@@ -69,12 +66,12 @@ test('explains a reversed or empty range, with no axe-core violation', async ({ 
 	await app.startWith({}, EXAMS);
 	await app.tap('Share');
 	await expect(app.textbox('From')).toHaveValue('4 Mar 2021');
-	expect(await violationsOn(page)).toEqual([]);
+	await expectUsable(page);
 
 	await app.fill('To', '3 Mar 2021');
 	await app.tap('Share archive');
 	await expect(app.alert('From is after To')).toBeVisible();
-	expect(await violationsOn(page)).toEqual([]);
+	await expectUsable(page);
 
 	await app.fill('From', '1 Jan 2021');
 	await expect(app.alert('There are no exams between these dates')).toBeVisible();

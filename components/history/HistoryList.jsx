@@ -15,6 +15,8 @@ import ExamFilters from './ExamFilters';
 import ExamRow from './ExamRow';
 import Overview from './Overview';
 
+const AFTER_PAINT_MS = 80;
+
 // Every item is `{ key, view }`. The overview is an item too, and not the list's header: on the web
 // the list leaves its header out of its estimates, and under a tall one it stops drawing rows.
 const renderItem = ({ item }) => item.view;
@@ -35,7 +37,8 @@ const examItems = (exams = [], repeats) =>
 function ListEnd({ query: { data, error, refetch, hasNextPage, isFetching, fetchNextPage } }) {
 	const wantsMore = hasNextPage && !isFetching && !error;
 	useEffect(() => {
-		if (wantsMore) fetchNextPage();
+		const timer = wantsMore && setTimeout(fetchNextPage, AFTER_PAINT_MS);
+		return () => clearTimeout(timer);
 	}, [wantsMore, data, fetchNextPage]);
 
 	if (error) return <ReadFailure error={error} onRetry={refetch} />;
@@ -58,7 +61,7 @@ export default function HistoryList({ profileId, ...overview }) {
 	const [leastHeight, setLeastHeight] = useState(0);
 	const { height: screenHeight } = useWindowDimensions();
 	const { bottom } = useSafeAreaInsets();
-	// The rest starts below a phone's screen, so the overview is painted before it.
+	// The rest starts below a phone's screen, so the top of the overview is painted before it.
 	const overviewPainted = useDeferredValue(true, false);
 
 	function measureOverview({ nativeEvent: { layout } }) {
@@ -87,7 +90,7 @@ export default function HistoryList({ profileId, ...overview }) {
 			key: 'overview',
 			view: (
 				<View onLayout={measureOverview}>
-					<Overview {...overview} onFilter={listOnly} />
+					<Overview {...overview} whole={overviewPainted} onFilter={listOnly} />
 				</View>
 			),
 		},
@@ -115,7 +118,7 @@ export default function HistoryList({ profileId, ...overview }) {
 			// These stay drawn however far the list is scrolled.
 			initialNumToRender={head.length + FIRST_PAGE_SIZE}
 			maxToRenderPerBatch={5}
-			windowSize={5}
+			windowSize={3}
 			// On Android this would drop the focus of the search box when the list changes under it.
 			removeClippedSubviews={false}
 			contentContainerStyle={{

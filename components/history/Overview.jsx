@@ -38,8 +38,11 @@ function Total({ label, total, className }) {
 	);
 }
 
-/** A history at a glance. `onFilter` gets the filters that list what was tapped. */
-function Overview({ summary, latestExam, adultFactors, onFilter }) {
+/**
+ * A history at a glance. `onFilter` gets the filters that list what was tapped. Unless it is
+ * `whole`, it ends with the panel that fills a phone's screen.
+ */
+function Overview({ summary, latestExam, adultFactors, whole, onFilter }) {
 	const { recent, lifetime, repeats, years, byType, byZone } = summary;
 	return (
 		<View className="gap-4 p-4">
@@ -68,8 +71,8 @@ function Overview({ summary, latestExam, adultFactors, onFilter }) {
 						/>
 					</View>
 					{repeats.length > 0 ? <RepeatsPanel repeats={repeats} onFilter={onFilter} /> : null}
-					<YearChart years={years} onFilter={onFilter} />
-					<CountsPanel byType={byType} byZone={byZone} onFilter={onFilter} />
+					{whole || repeats.length === 0 ? <YearChart years={years} onFilter={onFilter} /> : null}
+					{whole ? <CountsPanel byType={byType} byZone={byZone} onFilter={onFilter} /> : null}
 				</>
 			) : null}
 		</View>

@@ -104,7 +104,8 @@ export function FormSheet({ sheet, title, onSave, children }) {
 		[scroller],
 	);
 	return (
-		<FormProvider {...form}>
+		// Without formState, whose every change would draw all the fields again.
+		<FormProvider {...form} formState={undefined}>
 			<Sheet title={title} onSave={onSave}>
 				<ErrorText className="px-5 pb-2">
 					{failure && `Not saved. What you entered is still here. ${failure.message}`}

@@ -34,6 +34,10 @@ test.each([
 	['neck x-ray', 'Cervical spine (neck) X-ray'],
 	['CT abdomen/pelvis w/ contrast', 'Abdomen and pelvis CT'],
 	['bone d', 'Bone density scan (DEXA)'],
+	['CT head w/o contrast', 'Head CT'],
+	['echo', 'Echocardiogram'],
+	['coronary angiogram', 'Coronary angiogram'],
+	['ct angio legs', 'Leg CT angiogram'],
 	['knee lef', 'Knee X-ray'],
 ])('%j finds %s first', (query, name) => {
 	expect(findExamNames(query)[0].name).toBe(name);
