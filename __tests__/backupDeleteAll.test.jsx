@@ -113,3 +113,16 @@ test('a launch finishes a deletion that a crash cut short', async () => {
 	await control('button', 'Continue without account');
 	await expectNoTrace(secrets);
 });
+
+test('asked before the sign-in has loaded, it waits and then names the backup', async () => {
+	await launchBackedUp(ANA, 'Create account');
+	await cleanupAsync();
+	let finishLoading;
+	database.read(() => new Promise((resolve) => (finishLoading = resolve)));
+	launchFresh('/settings');
+	await tap('Delete all data');
+	await fill('Type DELETE to confirm', 'DELETE');
+	expect(await control('button', 'Delete')).toBeDisabled();
+	finishLoading();
+	expect(await see(new RegExp(`the backup of ${ANA}`))).toBeOnTheScreen();
+});

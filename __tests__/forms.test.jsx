@@ -36,6 +36,16 @@ test('a failed write keeps the form, and Save works once the cause is gone', asy
 	expect(await savedExams('notes')).toEqual([{ notes: 'Long notes' }]);
 });
 
+test('the form also stays when the database can be neither written nor read', async () => {
+	await openForm('Radiography', 'Head');
+	await fill('Notes', 'Long notes');
+	await runSql('ALTER TABLE profiles RENAME TO elsewhere');
+	await tap('Save');
+	await control('alert', /Not saved/);
+	await runSql('ALTER TABLE elsewhere RENAME TO profiles');
+	expect(await savedExams('notes')).toEqual([{ notes: 'Long notes' }]);
+});
+
 test('closing an edited form asks first', async () => {
 	await launch('/person/new');
 	await fill('Name', 'Tom');

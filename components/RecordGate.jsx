@@ -23,7 +23,8 @@ export function NotHere({ noun }) {
 
 /** Calls `children` with the record that a query found, or shows a screen that says why not. */
 export function RecordGate({ query, noun, children }) {
-	if (query.data && !query.isError) return children(query.data);
+	// Even if rereading it failed, since a form on screen may hold typed text.
+	if (query.data) return children(query.data);
 	return (
 		<Screen title={noun[0].toUpperCase() + noun.slice(1)} backTo="/">
 			<Loaded query={query}>{() => <NotHere noun={noun} />}</Loaded>

@@ -10,7 +10,12 @@ const TAB_BAR_HEIGHT = 56;
 const config = {
 	success: ({ text1, isVisible }) =>
 		isVisible ? (
-			<View role="status" aria-live="polite" className="mx-4 rounded-card bg-border px-4 py-3">
+			<View
+				role="status"
+				aria-live="polite"
+				style={{ pointerEvents: 'none' }}
+				className="mx-4 rounded-card bg-border px-4 py-3"
+			>
 				<Text className="font-medium text-sm">{text1}</Text>
 			</View>
 		) : null,
