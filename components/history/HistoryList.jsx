@@ -6,6 +6,7 @@ import { ADD_BUTTON_CLEARANCE } from '@/components/ui/add-button';
 import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/screen';
 import { ReadFailure } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { keepListsDrawing } from '@/device/listUpdates';
 import { FIRST_PAGE_SIZE, useExamList } from '@/hooks/useHistory';
 import { yearOf } from '@/lib/dates';
 import { NO_FILTERS } from '@/lib/examFilters';
@@ -15,10 +16,12 @@ import ExamFilters from './ExamFilters';
 import ExamRow from './ExamRow';
 import Overview from './Overview';
 
+keepListsDrawing();
+
 const AFTER_PAINT_MS = 80;
 
 // Every item is `{ key, view }`. The overview is an item too, and not the list's header: on the web
-// the list leaves its header out of its estimates, and under a tall one it stops drawing rows.
+// the list leaves its header out when it estimates where rows lie.
 const renderItem = ({ item }) => item.view;
 
 const examItems = (exams = [], repeats) =>

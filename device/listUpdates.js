@@ -1,0 +1,2 @@
+/** A phone's lists draw their rows without help. */
+export function keepListsDrawing() {}
