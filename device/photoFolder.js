@@ -1,5 +1,5 @@
 // What the photo store and its web twin have in common.
-import { createTurns } from '@/lib/tasks';
+import { createTurns } from '../lib/tasks.js';
 
 export const FOLDER = 'photos';
 
